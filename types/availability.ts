@@ -1,0 +1,3 @@
+export type AvailabilityRecords = Record<never, never>;
+
+export const availabilityCalls = {};

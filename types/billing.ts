@@ -1,0 +1,3 @@
+export type BillingRecords = Record<never, never>;
+
+export const billingCalls = {};

@@ -1,0 +1,3 @@
+export type ClubsRecords = Record<never, never>;
+
+export const clubsCalls = {};

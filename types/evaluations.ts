@@ -1,0 +1,3 @@
+export type EvaluationsRecords = Record<never, never>;
+
+export const evaluationsCalls = {};

@@ -1,0 +1,3 @@
+export type LibraryRecords = Record<never, never>;
+
+export const libraryCalls = {};

@@ -1,0 +1,3 @@
+export type MessagesRecords = Record<never, never>;
+
+export const messagesCalls = {};

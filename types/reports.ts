@@ -1,0 +1,3 @@
+export type ReportsRecords = Record<never, never>;
+
+export const reportsCalls = {};

@@ -1,0 +1,3 @@
+export type SeatsRecords = Record<never, never>;
+
+export const seatsCalls = {};

@@ -1,0 +1,3 @@
+export type TransferRecords = Record<never, never>;
+
+export const transferCalls = {};

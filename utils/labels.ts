@@ -1,0 +1,10 @@
+/** Joins the parts that exist: "Intermediate · Left side". */
+export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+export function initialsOf(name: string): string {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0] ?? '');
+  return letters.slice(0, 2).join('').toUpperCase();
+}
