@@ -1,0 +1,102 @@
+import {
+  FieldValue,
+  getFirestore,
+  type DocumentSnapshot,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import { selectsNothing } from '../../../domain/select';
+import { refusals } from '../../../i18n/problems';
+import { refusal } from '../../../types/contract';
+import {
+  collectionPath,
+  recordPath,
+  type CollectionName,
+  type Fields,
+  type RecordKey,
+  type RecordQuery,
+  type Records,
+} from '../../../types/records';
+
+export type Patch<C extends CollectionName> = { [K in keyof Fields<C>]?: Fields<C>[K] | FieldValue };
+type CoachOwned = { [C in CollectionName]: Records[C] extends { coachId: string } ? C : never }[CollectionName];
+
+export interface Reader {
+  get<C extends CollectionName>(collection: C, key: RecordKey): Promise<Records[C] | null>;
+  /** Those that exist, in one round trip. */
+  getAll<C extends CollectionName>(collection: C, keys: RecordKey[]): Promise<Records[C][]>;
+  find<C extends CollectionName>(query: RecordQuery<C>): Promise<Records[C][]>;
+  /** Refuses with `notFound` if it is missing. */
+  need<C extends CollectionName>(collection: C, key: RecordKey): Promise<Records[C]>;
+  /** Another coach's record is refused like a missing one, so that ids cannot be probed. */
+  needOwn<C extends CoachOwned>(collection: C, id: string, coachId: string): Promise<Records[C]>;
+}
+
+export interface Writer {
+  /** `parent` is the parent document's path, for a subcollection. */
+  set<C extends CollectionName>(collection: C, record: Records[C], parent?: string): void;
+  update<C extends CollectionName>(collection: C, key: RecordKey, patch: Patch<C>): void;
+  delete(collection: CollectionName, key: RecordKey): void;
+}
+
+export const { arrayUnion, arrayRemove, increment } = FieldValue;
+
+export const newId = (): string => getFirestore().collection('ids').doc().id;
+
+const refOf = (collection: CollectionName, key: RecordKey) => getFirestore().doc(recordPath(collection, key));
+
+export const recordOf = <C extends CollectionName>(snapshot: DocumentSnapshot): Records[C] | null =>
+  snapshot.exists ? ({ ...snapshot.data(), id: snapshot.id } as Records[C]) : null;
+
+function toFirestore(spec: RecordQuery): Query {
+  let query: Query = getFirestore().collection(collectionPath(spec));
+  for (const filter of spec.where ?? []) query = query.where(...filter);
+  if (spec.orderBy) query = query.orderBy(...spec.orderBy);
+  return spec.limit ? query.limit(spec.limit) : query;
+}
+
+/** Typed reads, inside a transaction or outside one. */
+export function createReader(transaction?: Transaction): Reader {
+  const existing = <C extends CollectionName>(snapshots: DocumentSnapshot[]): Records[C][] =>
+    snapshots.map(recordOf<C>).filter((record) => record !== null);
+
+  const reader: Reader = {
+    async getAll(collection, keys) {
+      if (keys.length === 0) return [];
+      const refs = keys.map((key) => refOf(collection, key));
+      return existing(await (transaction ? transaction.getAll(...refs) : getFirestore().getAll(...refs)));
+    },
+    get: async (collection, key) => (await reader.getAll(collection, [key]))[0] ?? null,
+    async find(spec) {
+      if (selectsNothing(spec)) return [];
+      const query = toFirestore(spec);
+      return existing((await (transaction ? transaction.get(query) : query.get())).docs);
+    },
+    async need(collection, key) {
+      const record = await reader.get(collection, key);
+      if (!record) throw refusal(refusals, 'notFound');
+      return record;
+    },
+    async needOwn(collection, id, coachId) {
+      const record = await reader.need(collection, id);
+      if (record.coachId !== coachId) throw refusal(refusals, 'notFound');
+      return record;
+    },
+  };
+  return reader;
+}
+
+export type Write = (transaction: Transaction) => void;
+
+/** Collects writes for the end of a transaction, since Firestore allows no read after one. */
+export const createWriter = (writes: Write[]): Writer => ({
+  set(collection, { id, ...fields }, parent) {
+    writes.push((transaction) => transaction.set(refOf(collection, parent ? { parent, id } : id), fields));
+  },
+  update(collection, key, patch) {
+    writes.push((transaction) => transaction.update(refOf(collection, key), patch as Record<string, unknown>));
+  },
+  delete(collection, key) {
+    writes.push((transaction) => transaction.delete(refOf(collection, key)));
+  },
+});

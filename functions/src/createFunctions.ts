@@ -1,0 +1,93 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import { HttpsError, onCall, onRequest, type CallableRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { region as inRegion } from 'firebase-functions/v1';
+import type { ServerAdapters } from '../../types/adapters';
+import { contracts } from '../../types/calls';
+import type { Contract } from '../../types/contract';
+import { FUNCTIONS_REGION, STANDALONE_CALLS } from '../../types/endpoints';
+import { answerCall, type Handler } from './core/callable';
+import { createContext } from './core/context';
+import { serveLinkPage } from './core/linkPage';
+import { recordOf } from './core/store';
+import type { Trigger } from './core/subject';
+import { subjects } from './subjects';
+
+export interface Deployment {
+  secrets: string[];
+  /** Called at run time, when settings and secrets can be read. */
+  adapters(): ServerAdapters;
+}
+
+const SCHEDULES = { minute: 'every 1 minutes', night: 'every day 02:00' };
+
+function gather<T>(partOf: (subject: (typeof subjects)[number]) => Record<string, T> | undefined): [string, T][] {
+  return subjects.flatMap((subject) => Object.entries(partOf(subject) ?? {}));
+}
+
+export const jobs = gather((subject) => subject.jobs);
+
+export function connectAdmin(): void {
+  getFirestore(initializeApp()).settings({ ignoreUndefinedProperties: true });
+}
+
+/** Turns the subjects into Cloud Functions, by name. */
+export function createFunctions({ secrets, adapters }: Deployment): Record<string, unknown> {
+  connectAdmin();
+  const options = { region: FUNCTIONS_REGION, secrets, maxInstances: 10, memory: '512MiB' as const };
+  const context = () => createContext(adapters(), subjects);
+  const handlers = new Map(gather((subject) => subject.calls as Record<string, Handler<Contract>>));
+  const pages = Object.fromEntries(gather((subject) => subject.pages));
+
+  const callableNamed = (nameOf: (request: CallableRequest) => string) =>
+    onCall(options, async (request) => {
+      const name = nameOf(request);
+      const handler = handlers.get(name);
+      if (!handler) throw new HttpsError('unimplemented', 'There is no such call.');
+      return answerCall(name, contracts[name as keyof typeof contracts], handler, request, await context());
+    });
+
+  const watch = ({ collection, parent, on, run }: Trigger) => {
+    const target = { ...options, retry: true, document: `${parent ? `${parent}/{parentId}/` : ''}${collection}/{id}` };
+    const handle = async (params: { parentId?: string }, before?: DocumentSnapshot, after?: DocumentSnapshot) =>
+      run(
+        {
+          before: before ? recordOf(before) : null,
+          after: after ? recordOf(after) : null,
+          parentId: params.parentId ?? '',
+        },
+        await context(),
+      );
+    return on === 'create'
+      ? onDocumentCreated(target, ({ params, data }) => handle(params, undefined, data))
+      : onDocumentWritten(target, ({ params, data }) => handle(params, data?.before, data?.after));
+  };
+
+  // Only first-generation functions hear of a deleted Auth account.
+  const authDeleted = inRegion(FUNCTIONS_REGION)
+    .runWith({ secrets, maxInstances: options.maxInstances, failurePolicy: true, timeoutSeconds: 540 })
+    .auth.user()
+    .onDelete(async ({ uid }) => {
+      for (const subject of subjects) await subject.onAuthDeleted?.(uid, await context());
+    });
+
+  return Object.fromEntries([
+    ['api', callableNamed((request) => request.rawRequest.path.split('/').at(-1) ?? '')],
+    ...STANDALONE_CALLS.map((name) => [name, callableNamed(() => name)]),
+    ['page', onRequest(options, async (request, response) => serveLinkPage(pages, request, response, await context()))],
+    ['authDeleted', authDeleted],
+    ...gather((subject) => subject.endpoints).map(([name, serve]) => [
+      name,
+      onRequest(options, async (request, response) => serve(request, response, await context())),
+    ]),
+    ...gather((subject) => subject.triggers).map(([name, definition]) => [name, watch(definition)]),
+    ...jobs.map(([name, { every, run }]) => [
+      name,
+      onSchedule({ ...options, maxInstances: 1, timeoutSeconds: 540, schedule: SCHEDULES[every] }, async () =>
+        run(await context()),
+      ),
+    ]),
+  ]);
+}

@@ -1,0 +1,9 @@
+import { bundleFunctions, bundleRules, exportApp } from './bundles';
+
+async function main(): Promise<void> {
+  bundleRules();
+  await Promise.all([bundleFunctions(), exportApp('.', ['web'], 'dist')]);
+  console.log('Wrote dist/, functions/lib/ and firestore.rules.');
+}
+
+void main();
