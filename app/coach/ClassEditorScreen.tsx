@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ClassEditorScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { Area } from './route';
+
+export type MessagesParams = Record<never, never>;
+
+export const messagesArea: Area<MessagesParams> = {
+  routes: {},
+};

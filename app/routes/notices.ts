@@ -1,0 +1,7 @@
+import type { Area } from './route';
+
+export type NoticesParams = Record<never, never>;
+
+export const noticesArea: Area<NoticesParams> = {
+  routes: {},
+};

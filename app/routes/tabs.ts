@@ -1,0 +1,44 @@
+import type { TabEntry } from '../../components/shell/TabMenu';
+import type { Role } from '../../types/basics';
+import { CoachCalendarScreen } from '../coach/CoachCalendarScreen';
+import { LibraryScreen } from '../coach/LibraryScreen';
+import { PlayersScreen } from '../coach/PlayersScreen';
+import { MessagesScreen } from '../common/MessagesScreen';
+import { MoreScreen } from '../common/MoreScreen';
+import { AvailabilityScreen } from '../player/AvailabilityScreen';
+import { HomeScreen } from '../player/HomeScreen';
+import { PlayerCalendarScreen } from '../player/PlayerCalendarScreen';
+import type { Route } from './route';
+
+/** An id is the record that is open beside the list, on a computer. */
+export type TabParams = {
+  Home: undefined;
+  Calendar: { view?: string; date?: string; sessionId?: string } | undefined;
+  Players: { playerId?: string } | undefined;
+  Library: { exerciseId?: string } | undefined;
+  Availability: undefined;
+  Messages: { threadId?: string; messageId?: string } | undefined;
+  More: undefined;
+};
+
+type TabRoute = TabEntry & Pick<Route, 'screen'>;
+
+const SHARED: TabRoute[] = [
+  { name: 'Messages', icon: 'chatbubbles', screen: () => MessagesScreen },
+  { name: 'More', icon: 'menu', screen: () => MoreScreen },
+];
+
+export const TABS: Record<Role, TabRoute[]> = {
+  coach: [
+    { name: 'Calendar', icon: 'calendar', screen: () => CoachCalendarScreen },
+    { name: 'Players', icon: 'people', screen: () => PlayersScreen },
+    { name: 'Library', icon: 'albums', screen: () => LibraryScreen },
+    ...SHARED,
+  ],
+  player: [
+    { name: 'Home', icon: 'home', screen: () => HomeScreen },
+    { name: 'Calendar', icon: 'calendar', screen: () => PlayerCalendarScreen },
+    { name: 'Availability', icon: 'time', screen: () => AvailabilityScreen },
+    ...SHARED,
+  ],
+};

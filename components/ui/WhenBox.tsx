@@ -1,0 +1,89 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { moment } from '../../domain/time';
+import { currentTime } from '../../hooks/device';
+import type { Binding } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { usePalette } from '../../hooks/usePalette';
+import { useT } from '../../hooks/useT';
+import { common } from '../../i18n/common';
+import type { PlainDate } from '../../types/basics';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Labelled, useInputStyles, type Labels } from './Labelled';
+import { Sheet } from './Sheet';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+/** The value is a `PlainDate` or a `WallTime`, or empty. */
+export interface WhenBoxProps extends Labels, Binding<string> {
+  mode: 'date' | 'time';
+  min?: PlainDate;
+  max?: PlainDate;
+}
+
+const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+
+const localDay = (date?: PlainDate): Date | undefined => (date ? moment(date).toDate() : undefined);
+
+/** Picks a date or a time with the platform's own picker. */
+export function WhenBox({ mode, value, onChange, min, max, ...labels }: WhenBoxProps): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const styles = useInputStyles();
+  const { isDark } = usePalette();
+  const [spinning, setSpinning] = useState<Date>();
+  const limits = { minimumDate: localDay(min), maximumDate: localDay(max) };
+  const shown = value && (mode === 'date' ? format.show(value, 'D MMM YYYY') : format.wallTime(value));
+
+  function pick(date: Date): void {
+    setSpinning(undefined);
+    onChange(moment(date).format(PATTERNS[mode]));
+  }
+
+  function open(): void {
+    Keyboard.dismiss();
+    const current = value ? moment(value, PATTERNS[mode]).toDate() : new Date(currentTime());
+    if (Platform.OS === 'ios') return setSpinning(current);
+    DateTimePickerAndroid.open({
+      ...limits,
+      mode,
+      value: current,
+      is24Hour: !format.twelveHour,
+      onValueChange: (_, date) => pick(date),
+    });
+  }
+
+  return (
+    <Labelled {...labels}>
+      <Tap
+        aria-label={labels.label}
+        aria-valuetext={shown}
+        onPress={open}
+        style={[styles.box, Boolean(labels.error) && styles.wrong]}
+      >
+        <Txt tone={shown ? 'text' : 'muted'} grow>
+          {shown || t(common.choose)}
+        </Txt>
+        <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} size={18} tone="muted" />
+      </Tap>
+      {spinning && (
+        <Sheet
+          title={labels.label}
+          onClose={() => setSpinning(undefined)}
+          footer={<Button kind="lime" label={t(common.done)} onPress={() => pick(spinning)} />}
+        >
+          <DateTimePicker
+            {...limits}
+            mode={mode}
+            display="spinner"
+            themeVariant={isDark ? 'dark' : 'light'}
+            value={spinning}
+            onValueChange={(_, date) => setSpinning(date)}
+          />
+        </Sheet>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { currentTime } from '../services/adapters';
+import type { Instant } from '../types/basics';
+
+/** The time, refreshed at an interval and when the app comes back. Round it to a day before putting it in a query. */
+export function useNow(everyMs = 30_000): Instant {
+  const [now, setNow] = useState(currentTime);
+  useEffect(() => {
+    const refresh = (): void => setNow(currentTime());
+    const timer = setInterval(refresh, everyMs);
+    const subscription = AppState.addEventListener('change', refresh);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [everyMs]);
+  return now;
+}

@@ -1,0 +1,13 @@
+import type { Span } from '../types/basics';
+
+/** A pending request, as the calendar draws it. */
+export interface RequestMarker extends Span {
+  id: string;
+  playerName: string;
+  /** Set when it asks for a spot in that class. */
+  sessionId: string | null;
+}
+
+export function useRequestMarkers(): RequestMarker[] {
+  return [];
+}

@@ -1,0 +1,33 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { createStore } from 'zustand';
+import { refusals } from '../i18n/problems';
+import { refusal } from '../types/contract';
+
+interface Connection {
+  hasNetwork: boolean;
+  /** Firestore has stopped answering, whatever the device says of its network. */
+  serverSilent: boolean;
+  /** Attendance marks that are on the device only. */
+  waitingMarks: number;
+}
+
+export const connectionStore = createStore<Connection>(() => ({
+  hasNetwork: true,
+  serverSilent: false,
+  waitingMarks: 0,
+}));
+
+export const isOnline = ({ hasNetwork, serverSilent }: Connection = connectionStore.getState()): boolean =>
+  hasNetwork && !serverSilent;
+
+export function requireConnection(): void {
+  if (!isOnline()) throw refusal(refusals, 'offline');
+}
+
+export function watchNetwork(): () => void {
+  const record = ({ isConnected }: NetworkState): void =>
+    connectionStore.setState({ hasNetwork: isConnected !== false });
+  void getNetworkStateAsync().then(record);
+  const subscription = addNetworkStateListener(record);
+  return () => subscription.remove();
+}

@@ -1,0 +1,3 @@
+import type { CrashReporter } from '../types/adapters';
+
+export const createCrashReporter = (): CrashReporter | undefined => undefined;
