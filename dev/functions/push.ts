@@ -1,0 +1,3 @@
+import type { PushSender } from '../../types/adapters';
+
+export const recordingPush: PushSender | undefined = undefined;

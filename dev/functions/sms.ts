@@ -1,0 +1,3 @@
+import type { SmsSender } from '../../types/adapters';
+
+export const recordingSms: SmsSender | undefined = undefined;

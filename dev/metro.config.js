@@ -1,0 +1,3 @@
+const { dirname } = require('node:path');
+
+module.exports = { ...require('../scripts/metroConfig')(__dirname), watchFolders: [dirname(__dirname)] };

@@ -1,0 +1,3 @@
+import type { Academy } from './academy';
+
+export function addClubs(_academy: Academy): void {}

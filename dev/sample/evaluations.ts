@@ -1,0 +1,3 @@
+import type { Academy } from './academy';
+
+export function addEvaluations(_academy: Academy): void {}

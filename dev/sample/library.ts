@@ -1,0 +1,3 @@
+import type { Academy } from './academy';
+
+export function addLibrary(_academy: Academy): void {}

@@ -1,0 +1,3 @@
+import type { Academy } from './academy';
+
+export function addNotices(_academy: Academy): void {}

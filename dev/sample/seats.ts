@@ -1,0 +1,3 @@
+import type { Academy } from './academy';
+
+export function addSeats(_academy: Academy): void {}

@@ -1,0 +1,3 @@
+import type { MediaStore } from '../../types/adapters';
+
+export const createLocalMedia = (): MediaStore | undefined => undefined;

@@ -1,0 +1,3 @@
+import type { PushGateway } from '../../types/adapters';
+
+export const createLocalPush = (): PushGateway | undefined => undefined;

@@ -1,0 +1,23 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Native modules, through the mocks that their makers publish.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+// The back end: these tests are about rendering, and the browser tests use the emulators.
+jest.mock('../../services/store', () => jest.requireActual('./sampleStore'));
+jest.mock('../../services/serverWatch', () => ({ watchServer: () => () => {} }));
+jest.mock('../../firebase/clients', () => ({ connectFirebase() {}, clients: () => ({ auth: {} }) }));
+jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn() }));
+jest.mock('../../services/call', () => ({ call: jest.fn(() => new Promise(() => {})) }));

@@ -1,0 +1,70 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { backendAnswers, startBackend } from '../dev/stack/backend';
+import { runCommand, SetupProblem, untilInterrupted } from '../dev/stack/processes';
+import { exportDevApp, serveExport } from '../dev/stack/web';
+import { bundleDevFunctions, bundleRules, inRoot } from '../scripts/bundles';
+import { ports, shift } from './support/ports';
+
+const RELOAD_MS = 6000;
+
+async function passes(tool, args) {
+  const [code] = await once(
+    spawn(inRoot('node_modules/.bin', tool), args, { cwd: inRoot(), stdio: 'inherit' }),
+    'exit',
+  );
+  return code === 0;
+}
+
+/** Brings a backend that `npm test -- serve` left running up to date. */
+async function refreshBackend() {
+  const bundle = () => readFileSync(inRoot('dev/functions/lib/index.js'), 'utf8');
+  const before = bundle();
+  bundleRules();
+  await bundleDevFunctions();
+  if (bundle() !== before) await sleep(RELOAD_MS);
+}
+
+let backend;
+const needBackend = () =>
+  (backend ??= backendAnswers(ports).then((isUp) => (isUp ? refreshBackend() : startBackend({ shift }))));
+
+const jestSuite = (project) => (args) =>
+  passes('jest', [...args, '--runInBand', '--forceExit', '--selectProjects', project]);
+
+const onBackend = (suite) => async (args) => {
+  await needBackend();
+  return suite(args);
+};
+
+const SUITES = {
+  domain: jestSuite('domain'),
+  project: jestSuite('project'),
+  rules: onBackend(jestSuite('rules')),
+  functions: onBackend(jestSuite('functions')),
+  e2e: onBackend(async (args) => {
+    await serveExport(await exportDevApp(), ports.app);
+    return passes('playwright', ['test', '--config', 'test', ...args]);
+  }),
+  ios: jestSuite('ios'),
+  android: jestSuite('android'),
+  bundles: jestSuite('bundles'),
+};
+
+runCommand(async () => {
+  const [only, ...args] = process.argv.slice(2);
+  if (only === 'serve') {
+    await startBackend({ shift });
+    console.log('The test backend is up. Suites run against it until Ctrl-C.');
+    return untilInterrupted();
+  }
+  if (only && !SUITES[only])
+    throw new SetupProblem(`Name one of these suites, or none: ${Object.keys(SUITES).join(', ')}.`);
+
+  const failed = [];
+  for (const name of only ? [only] : Object.keys(SUITES)) if (!(await SUITES[name](args))) failed.push(name);
+  console.log(failed.length > 0 ? `\nFailed suites: ${failed.join(', ')}` : '\nEvery suite passed.');
+  return failed.length > 0 ? 1 : 0;
+});

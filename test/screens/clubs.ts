@@ -1,0 +1,3 @@
+import type { Stop } from '../support/tour';
+
+export const stops: Stop[] = [];

@@ -1,0 +1,47 @@
+import { test as base, expect } from '@playwright/test';
+import { LOOPBACK } from '../../dev/addresses';
+import { DESKTOP, signIn } from '../../dev/stack/web';
+import { setClock } from './world';
+
+export { DESKTOP, expect, signIn };
+
+/** The browser logs every refused or failed request, and Firestore logs lost connections. */
+const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore/;
+
+/** Screens under the current one stay in the page, so these find only what shows. */
+export const text = (page, words) => page.getByText(words).and(page.locator(':visible:not([aria-hidden=true] *)'));
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const press = (page, name) => button(page, name).last().click();
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const test = base.extend({
+  /**
+   * `open(account, path, contextOptions)` gives a page in a browser of its own, signed in unless the account is null.
+   * The test fails if a page logs an error or a warning, or calls another host.
+   */
+  open: async ({ browser }, provide) => {
+    const faults = [];
+    const contexts = [];
+    await provide(async (account, path = '/', options = {}) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (error) => faults.push(error.error().stack));
+      context.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type()) && !EXPECTED_NOISE.test(message.text()))
+          faults.push(message.text());
+      });
+      context.on('request', (request) => {
+        if (!['', LOOPBACK].includes(new URL(request.url()).hostname)) faults.push(`Called ${request.url()}`);
+      });
+      const page = await context.newPage();
+      await page.goto(path);
+      if (account) {
+        await signIn(page, account.email);
+        await expect(page.getByLabel('Email or username')).toBeHidden();
+      }
+      return page;
+    });
+    await Promise.all([setClock(), ...contexts.map((context) => context.close())]);
+    expect(faults).toEqual([]);
+  },
+});
