@@ -21,3 +21,8 @@ jest.mock('../../services/serverWatch', () => ({ watchServer: () => () => {} }))
 jest.mock('../../firebase/clients', () => ({ connectFirebase() {}, clients: () => ({ auth: {} }) }));
 jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn() }));
 jest.mock('../../services/call', () => ({ call: jest.fn(() => new Promise(() => {})) }));
+
+// Live data arrives on its own time, as on a phone, and the tests wait for what shows.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
