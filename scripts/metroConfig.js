@@ -6,5 +6,7 @@ module.exports = function metroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The web's QR decoder is served with the app.
+  config.resolver.assetExts.push('wasm');
   return config;
 };
