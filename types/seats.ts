@@ -1,3 +1,84 @@
-export type SeatsRecords = Record<never, never>;
+import { object, type InferType } from 'yup';
+import type { Instant, Purged, Span } from './basics';
+import { callable } from './contract';
+import { field, problem } from './fields';
 
-export const seatsCalls = {};
+export const SEAT_LIMITS = {
+  atOnce: 20,
+  perClass: 60,
+  perPlayerDay: 10,
+  excluded: 500,
+  /** How many classes one drop-out may cover. */
+  dropOuts: 60,
+  /** How far ahead a player may wait for a class. */
+  waitingDays: 28,
+  /** Automatic filling starts no earlier than this before a class. */
+  autoFillDays: 7,
+  /** How long a seat's records outlive their class. */
+  keptDays: 90,
+};
+
+export const inviteRulesSchema = object({
+  maxAtOnce: field.whole(1, SEAT_LIMITS.atOnce),
+  maxPerClass: field.whole(1, SEAT_LIMITS.perClass),
+  maxPerPlayerDay: field.whole(1, SEAT_LIMITS.perPlayerDay),
+  leastNoticeHours: field.whole(0, 48),
+  answerMinutes: field.whole(15, 1440),
+  quietFrom: field.time(),
+  quietTo: field.time(),
+  excludedPlayerIds: field.list(field.id(), SEAT_LIMITS.excluded),
+  autoFill: field.flag(),
+  /** A drop-out with at least this much notice is excused. */
+  cutOffHours: field.whole(0, 168),
+});
+export type InviteRules = InferType<typeof inviteRulesSchema>;
+
+/** What a player who cannot read a session is shown of it. */
+export interface ClassGlimpse extends Span {
+  sessionId: string;
+  coachId: string;
+  title: string;
+  place: string;
+}
+
+/** Ties a player to a class in which they hold no seat. */
+export interface SeatRecord extends ClassGlimpse, Purged {
+  id: string;
+  playerId: string;
+  playerName: string;
+  createdAt: Instant;
+}
+
+/** Its id is the mark's. */
+export interface DropOut extends SeatRecord {
+  status: 'excused' | 'absent';
+  /** It can be undone while the seat is free. */
+  seat: 'free' | 'taken' | 'canceled';
+}
+
+export interface SeatsRecords {
+  /** Its id is the coach's. */
+  inviteRules: InviteRules & { id: string };
+  dropOuts: DropOut;
+}
+
+/** Only a coach names the player. */
+const playerId = field.id().optional();
+const leaving = object({
+  sessionIds: field.list(field.id(), SEAT_LIMITS.dropOuts).min(1, problem('required')),
+  playerId,
+});
+
+export const seatsCalls = {
+  /** The classes that are past their coach's cut-off, and so would count as absent. */
+  previewDropOut: callable('active', leaving).returns<{ late: { start: Instant; cutOffHours: number }[] }>(),
+  dropOut: callable(
+    'active',
+    leaving.shape({
+      /** How many the preview called late. If a cut-off has passed since, nothing changes. */
+      lateCount: field.whole(0, SEAT_LIMITS.dropOuts).optional(),
+      /** A coach may excuse a late drop-out. */
+      excuse: field.flag().optional(),
+    }),
+  ).returns(),
+};

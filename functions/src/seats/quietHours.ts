@@ -1,6 +1,6 @@
-import { USUAL_QUIET_HOURS, type QuietHours } from '../../../domain/quietHours';
+import type { QuietHours } from '../../../domain/quietHours';
 import type { Reader } from '../core/store';
+import { inviteRulesOf } from './rules';
 
-export async function quietHoursOf(_db: Reader, _coachId: string): Promise<QuietHours> {
-  return USUAL_QUIET_HOURS;
-}
+/** All that other subjects need of a coach's invitation restrictions. */
+export const quietHoursOf: (db: Reader, coachId: string) => Promise<QuietHours> = inviteRulesOf;

@@ -1,0 +1,13 @@
+match /billingSettings/{coachId} {
+  allow get: if isActive() && (uid() == coachId || coachId in me().coachIds);
+}
+
+match /ledger/{entryId} {
+  allow read: if coachOwns() || isAboutMyEntry();
+}
+
+match /balances/{playerId} {
+  // A profile listens for a balance that may not exist yet.
+  allow get: if isCoach() && resource == null;
+  allow read: if coachOwns() || isAboutMyEntry();
+}
