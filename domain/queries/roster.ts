@@ -14,3 +14,20 @@ export const playersAtLevel = (coachId: string, levelId: string) =>
       ['levelId', '==', levelId],
     ],
   });
+
+export const coachLinksTo = (coachId: string) => select('coachLinks', { where: [['coachId', '==', coachId]] });
+
+export const entriesLeftBy = (userId: string) => select('players', { where: [['formerUserId', '==', userId]] });
+
+export const joinLinksFor = (coachId: string, clubId: string | null, playerId: string | null) =>
+  select('joinLinks', {
+    where: [
+      ['coachId', '==', coachId],
+      ['clubId', '==', clubId],
+      ['playerId', '==', playerId],
+    ],
+  });
+
+export const claimsTo = (coachId: string) => select('entryClaims', { where: [['coachId', '==', coachId]] });
+
+export const claimsBy = (userId: string) => select('entryClaims', { where: [['userId', '==', userId]] });
