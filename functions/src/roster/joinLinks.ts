@@ -29,7 +29,10 @@ export async function resolveJoinLink(typed: string, call: AccountCall): Promise
 }
 
 async function unusedToken(tx: Tx): Promise<string> {
-  const letters = Array.from({ length: JOIN_CODE_LENGTH }, () => JOIN_CODE_LETTERS[randomInt(JOIN_CODE_LETTERS.length)]);
+  const letters = Array.from(
+    { length: JOIN_CODE_LENGTH },
+    () => JOIN_CODE_LETTERS[randomInt(JOIN_CODE_LETTERS.length)],
+  );
   const token = letters.join('');
   return (await tx.get('joinLinks', token)) ? unusedToken(tx) : token;
 }
