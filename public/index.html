@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#080808" />
     <meta name="description" content="Classes, players, progress and messages for padel coaches." />
+    <!-- Stops Firestore's transport from probing google.com when a connection drops. Add a MediaStore's host here. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:" />
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <title>Canasto</title>
     <style>

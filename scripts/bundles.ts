@@ -3,6 +3,7 @@ import { execFile } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { addOfflineShell } from './offlineShell';
 
 export const inRoot = (...parts: string[]): string => join(__dirname, '..', ...parts);
 
@@ -46,5 +47,6 @@ export async function exportApp(
 ): Promise<string> {
   const args = ['export', ...platforms.flatMap((platform) => ['-p', platform]), '--output-dir', output];
   await promisify(execFile)(EXPO_CLI, args, { cwd: inRoot(project), env: { ...process.env, ...EXPO_ENV, ...env } });
+  if (platforms.includes('web')) await addOfflineShell(inRoot(project, output));
   return inRoot(project, output);
 }

@@ -1,3 +1,4 @@
+import { without } from '../domain/lists';
 import type { Instant } from '../types/basics';
 import { currentTime } from './adapters';
 import { sessionStore } from './session';
@@ -5,6 +6,8 @@ import { accountKey, readStored, removeStored, removeStoredUnder, storedKeys, wr
 
 /** Keeps the cache well under the 5 MB that browsers and Android allow. */
 const MOST_CHARACTERS = 1_500_000;
+/** Drawings have a share of their own, so that they never push out classes or the roster. */
+const DRAWING_CHARACTERS = 400_000;
 
 /** A query's last answer. */
 export interface CacheEntry<T = unknown> {
@@ -45,11 +48,15 @@ export async function allCached(userId: string): Promise<(CacheEntry & { key: st
 
 export const clearCache = (userId: string): Promise<void> => removeStoredUnder(keyOf(userId, ''));
 
-/** Drops the answers that were used longest ago, until the rest fit. */
-export async function trimCache(userId: string): Promise<void> {
+/** The entries that were used longest ago, beyond what fits. */
+function beyond<T>(entries: T[], characters: number): T[] {
   let size = 0;
-  const surplus = (await allCached(userId))
-    .reverse()
-    .filter((entry) => (size += JSON.stringify(entry).length) > MOST_CHARACTERS);
+  return [...entries].reverse().filter((entry) => (size += JSON.stringify(entry).length) > characters);
+}
+
+export async function trimCache(userId: string): Promise<void> {
+  const entries = await allCached(userId);
+  const drawings = entries.filter(({ path }) => path === 'exercises');
+  const surplus = [...beyond(drawings, DRAWING_CHARACTERS), ...beyond(without(entries, drawings), MOST_CHARACTERS)];
   await removeStored(...surplus.map(({ key }) => key));
 }

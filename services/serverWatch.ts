@@ -1,4 +1,4 @@
-import { doc, onSnapshot } from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
 import { database } from '../firebase/database';
 import { recordPath } from '../types/records';
 import { connectionStore } from './connection';
@@ -25,7 +25,12 @@ export function watchServer(userId: string): () => void {
     },
     settle,
   );
+  // Left alone, Firestore waits up to a minute between tries.
+  const stopNudging = connectionStore.subscribe(({ hasNetwork }, before) => {
+    if (hasNetwork && !before.hasNetwork) void disableNetwork(database()).then(() => enableNetwork(database()));
+  });
   return () => {
+    stopNudging();
     stop();
     settle();
   };

@@ -15,6 +15,7 @@ export default defineConfig({
     baseURL: appOrigin,
     launchOptions: chromiumOptions(),
     ...PHONE,
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

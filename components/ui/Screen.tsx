@@ -14,10 +14,12 @@ export interface ScreenProps extends PageProps {
   subtitle?: string;
   /** Icon buttons for the header. */
   actions?: ReactNode;
+  /** Replaces leaving, for a view inside a screen. */
+  onBack?(): void;
 }
 
 /** A screen above the tabs, or the detail beside a list. */
-export function Screen({ title, subtitle, actions, ...page }: ScreenProps): ReactNode {
+export function Screen({ title, subtitle, actions, onBack, ...page }: ScreenProps): ReactNode {
   const t = useT();
   const leave = useLeave();
   const inPane = use(PaneContext) !== null;
@@ -26,7 +28,7 @@ export function Screen({ title, subtitle, actions, ...page }: ScreenProps): Reac
       <IconButton
         icon={inPane ? 'close' : 'chevron-back'}
         label={t(inPane ? common.close : common.back)}
-        onPress={leave}
+        onPress={onBack ?? leave}
       />
       <Column gap="none" grow>
         <Txt kind="section" role="heading" aria-level={inPane ? 2 : 1} centred numberOfLines={1}>

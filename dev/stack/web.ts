@@ -43,6 +43,7 @@ export function chromiumOptions(): { executablePath: string; args: string[] } {
       '--disable-quic',
       '--disable-gpu',
       '--no-first-run',
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
     ],
   };
 }

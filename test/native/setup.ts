@@ -15,6 +15,17 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 
+// FlashList draws no row until it has been measured. Its own Jest setup names an export that it no longer has.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(60),
+  };
+});
+
 // The back end: these tests are about rendering, and the browser tests use the emulators.
 jest.mock('../../services/store', () => jest.requireActual('./sampleStore'));
 jest.mock('../../services/serverWatch', () => ({ watchServer: () => () => {} }));

@@ -6,7 +6,8 @@ import { setClock } from './world';
 export { DESKTOP, expect, signIn };
 
 /** The browser logs every refused or failed request, and Firestore logs lost connections. */
-const EXPECTED_NOISE = /Failed to load resource|@firebase\/firestore/;
+const EXPECTED_NOISE =
+  /Failed to load resource|@firebase\/firestore|blocked by Playwright|cleardot\.gif.*Content Security Policy/;
 
 /** Screens under the current one stay in the page, so these find only what shows. */
 export const text = (page, words) => page.getByText(words).and(page.locator(':visible:not([aria-hidden=true] *)'));
@@ -30,9 +31,12 @@ export const test = base.extend({
         if (['error', 'warning'].includes(message.type()) && !EXPECTED_NOISE.test(message.text()))
           faults.push(message.text());
       });
-      context.on('request', (request) => {
-        if (!['', LOOPBACK].includes(new URL(request.url()).hostname)) faults.push(`Called ${request.url()}`);
-      });
+      const checkHost = (request) => {
+        const wasSent = request.failure()?.errorText !== 'csp';
+        if (wasSent && !['', LOOPBACK].includes(new URL(request.url()).hostname))
+          faults.push(`Called ${request.url()}`);
+      };
+      context.on('requestfinished', checkHost).on('requestfailed', checkHost);
       const page = await context.newPage();
       await page.goto(path);
       if (account) {

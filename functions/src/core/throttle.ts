@@ -25,3 +25,7 @@ export async function throttle(context: Context, key: string, allowance: Allowan
   const wait = await context.transactAlways((tx) => spend(tx, key, allowance));
   if (wait > 0) throw refusal(refusals, 'tooOften', { minutes: Math.ceil(wait / MINUTE) });
 }
+
+/** Gives `key` its whole allowance back. */
+export const forgive = (context: Context, key: string): Promise<void> =>
+  context.transactAlways((tx) => tx.delete('throttles', digest(key)));
