@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+import isEqual from 'react-fast-compare';
+import { draggedPlace, type GridPlace, type Grip } from '../../domain/hourGrid';
+import { hapticTick } from '../../hooks/device';
+import { MINUTE_HEIGHT, type GridBlock } from './gridModel';
+
+/** A hand that moves less than this is still clicking. */
+export const SLOP = 6;
+
+export interface PagePoint {
+  pageX: number;
+  pageY: number;
+}
+
+export const distanceBetween = (a: PagePoint, b: PagePoint): number => Math.hypot(a.pageX - b.pageX, a.pageY - b.pageY);
+
+export interface Hold extends PagePoint {
+  block: GridBlock;
+  grip: Grip;
+}
+
+export interface Holding {
+  /** A mouse button went down on a block: moving now drags it. */
+  grab(hold: Hold): void;
+  /** A finger stayed on a block: it comes loose at once. */
+  lift(hold: Hold): void;
+}
+
+interface BlockDrag {
+  /** The block in the air, and where it would land. */
+  dragged?: { block: GridBlock; place: GridPlace };
+  holding: Holding;
+  /** For the view around the blocks. */
+  handlers: ViewProps;
+}
+
+const placeOf = ({ column, from, to }: GridPlace): GridPlace => ({ column, from, to });
+
+/** One responder serves all of a grid's blocks, so that a busy week costs no more to draw for being movable. */
+export function useBlockDrag(columnCount: number, columnWidth: number): BlockDrag {
+  const held = useRef<Hold>(undefined);
+  const [dragged, setDragged] = useState<BlockDrag['dragged']>();
+
+  function placeAt({ block, grip, pageX, pageY }: Hold, point: PagePoint): GridPlace {
+    const by = { columns: (point.pageX - pageX) / columnWidth, minutes: (point.pageY - pageY) / MINUTE_HEIGHT };
+    return draggedPlace(block, grip, by, columnCount);
+  }
+
+  function follow({ nativeEvent }: GestureResponderEvent): void {
+    if (!held.current) return;
+    const place = placeAt(held.current, nativeEvent);
+    if (isEqual(place, dragged?.place)) return;
+    hapticTick();
+    setDragged({ block: held.current.block, place });
+  }
+
+  function letGo(): void {
+    held.current = undefined;
+    setDragged(undefined);
+  }
+
+  function drop({ nativeEvent }: GestureResponderEvent): void {
+    const hold = held.current;
+    letGo();
+    if (!hold) return;
+    const place = placeAt(hold, nativeEvent);
+    if (!isEqual(place, placeOf(hold.block))) hold.block.onMove?.(place);
+  }
+
+  return {
+    dragged,
+    holding: {
+      grab: (hold) => {
+        held.current = hold;
+      },
+      lift: (hold) => {
+        held.current = hold;
+        hapticTick();
+        setDragged({ block: hold.block, place: placeOf(hold.block) });
+      },
+    },
+    handlers: {
+      onMoveShouldSetResponderCapture: ({ nativeEvent }) =>
+        held.current !== undefined && distanceBetween(held.current, nativeEvent) > SLOP,
+      onResponderMove: follow,
+      onResponderRelease: drop,
+      onResponderTerminationRequest: () => false,
+      onResponderTerminate: letGo,
+      // A hold that never moved ends without this view having become the responder.
+      onTouchEnd: () => void setTimeout(letGo),
+      onTouchCancel: letGo,
+      onPointerUp: ({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && setTimeout(letGo),
+    },
+  };
+}

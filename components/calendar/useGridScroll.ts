@@ -1,0 +1,52 @@
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type LayoutRectangle, type ScrollView, type ScrollViewProps } from 'react-native';
+import { blockToReveal, openingMinute } from '../../domain/hourGrid';
+import { MINUTE_HEIGHT, type GridBlock, type GridColumn } from './gridModel';
+
+/** Minutes left in view above a block that is scrolled to. */
+const LEAD_IN = 60;
+/** About what headers and tabs take of the window, until the grid has been measured. */
+const CHROME_HEIGHT = 300;
+
+interface GridScroll {
+  width: number;
+  scroller: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+}
+
+/** Opens a grid near the present, and from then on scrolls it only to show what would otherwise be missed. */
+export function useGridScroll(columns: GridColumn[], blocks: GridBlock[]): GridScroll {
+  const ref = useRef<ScrollView>(null);
+  const top = useRef(0);
+  const window = useWindowDimensions();
+  const [measured, setMeasured] = useState<LayoutRectangle>();
+  const minutesInView = (measured?.height ?? window.height - CHROME_HEIGHT) / MINUTE_HEIGHT;
+
+  function scrollTo(minute: number): void {
+    top.current = Math.max(0, minute);
+    ref.current?.scrollTo({ y: top.current * MINUTE_HEIGHT, animated: false });
+  }
+
+  const open = useEffectEvent(() => scrollTo(openingMinute(minutesInView, columns.find(({ now }) => now)?.now)));
+  const reveal = useEffectEvent(() => {
+    const block = blockToReveal(blocks, { from: top.current, to: top.current + minutesInView });
+    if (block) scrollTo(block.from - LEAD_IN);
+  });
+
+  const isMeasured = measured !== undefined;
+  const subject = [columns[0]?.key, columns.length, blocks.length > 0, blocks.find((one) => one.selected)?.id].join();
+  useLayoutEffect(() => open(), [isMeasured]);
+  useLayoutEffect(() => reveal(), [measured, subject]);
+
+  return {
+    width: measured?.width ?? window.width,
+    scroller: {
+      ref,
+      // A screen under another one measures as nothing on the web, and cannot scroll until it is back.
+      onLayout: ({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout),
+      scrollEventThrottle: 100,
+      onScroll: ({ nativeEvent }) => {
+        top.current = nativeEvent.contentOffset.y / MINUTE_HEIGHT;
+      },
+    },
+  };
+}
