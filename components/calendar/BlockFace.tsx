@@ -6,7 +6,7 @@ import { Txt } from '../ui/Txt';
 import type { BlockContent } from './gridModel';
 
 interface BlockFaceProps {
-  block: BlockContent;
+  block: Omit<BlockContent, 'spokenLabel'>;
   height: number;
   /** For a narrow column. */
   dense?: boolean;

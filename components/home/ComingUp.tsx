@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useFormat } from '../../hooks/useFormat';
+import { useT } from '../../hooks/useT';
+import { homeWords } from '../../i18n/calendar';
+import { common } from '../../i18n/common';
+import type { Instant } from '../../types/basics';
+import type { Session } from '../../types/classes';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { RowPanel, Section } from '../ui/Panel';
+import { Row } from '../ui/Row';
+import { useClassLine } from './useClassLine';
+
+const LISTED = 4;
+
+/** A player's other classes ahead. Canceled ones stay, struck through. */
+export function ComingUp({ sessions, now }: { sessions: Session[]; now: Instant }): ReactNode {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const lineOf = useClassLine();
+  if (sessions.length === 0) return null;
+
+  const seeAll = (
+    <Button
+      kind="link"
+      label={t(homeWords.seeAll)}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
+    />
+  );
+  return (
+    <Section title={t(homeWords.comingUp)} action={sessions.length > LISTED && seeAll}>
+      <RowPanel>
+        {sessions.slice(0, LISTED).map((session) => (
+          <Row
+            key={session.id}
+            title={format.nearDayTime(session.start, now)}
+            subtitle={lineOf(session)}
+            struck={session.status === 'canceled'}
+            trailing={session.status === 'canceled' && <Badge tone="danger" label={t(common.canceled)} />}
+            onPress={() => navigation.navigate('ClassDetail', { sessionId: session.id })}
+          />
+        ))}
+      </RowPanel>
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMe } from '../context/account';
+import { nowOrNext } from '../domain/calendar';
+import { coachSessions, playerSessions } from '../domain/queries/classes';
+import { dateOf, daySpan, weekStartOf } from '../domain/time';
+import type { Instant, Span } from '../types/basics';
+import type { Session } from '../types/classes';
+import { useFormat } from './useFormat';
+import { mapLive, useLiveList, type Live } from './useLive';
+import { useSessions } from './useSessions';
+
+/** Enough to look past a run of canceled classes. */
+const LOOK_AHEAD = { coach: 8, player: 20 };
+
+const onwardsFrom = (start: Instant): Span => ({ start, end: Number.MAX_SAFE_INTEGER });
+
+export function useThisWeeksClasses(now: Instant): Live<Session[]> {
+  const { zone, firstWeekday } = useFormat();
+  return useSessions(weekStartOf(dateOf(now, zone), firstWeekday), 7);
+}
+
+/** The coach's class that is on now or next. It reads past this week, which the calendar has, only when it must. */
+export function useNowOrNextClass(now: Instant): Session | undefined {
+  const { id } = useMe();
+  const { zone, firstWeekday } = useFormat();
+  const { data: week } = useThisWeeksClasses(now);
+  const found = week && nowOrNext(week, now);
+  const weekEnd = daySpan(weekStartOf(dateOf(now, zone), firstWeekday), 7, zone).end;
+  const later = week && !found ? coachSessions(id, onwardsFrom(weekEnd), LOOK_AHEAD.coach) : null;
+  const { data: beyond = [] } = useLiveList(later, { persist: true });
+  return found ?? nowOrNext(beyond, now);
+}
+
+/** Whether the coach is known to have no class on any date. */
+export function useHasNoClasses(now: Instant): boolean {
+  const { id } = useMe();
+  const isWeekEmpty = useThisWeeksClasses(now).data?.length === 0;
+  const { data } = useLiveList(isWeekEmpty ? coachSessions(id, onwardsFrom(0), 1) : null, { persist: true });
+  return data?.length === 0;
+}
+
+/** A player's next classes with all their coaches, canceled ones too. */
+export function useMyUpcomingClasses(now: Instant): Live<Session[]> {
+  const { playerIds } = useMe();
+  const { zone } = useFormat();
+  const query = playerSessions(playerIds, onwardsFrom(daySpan(dateOf(now, zone), 1, zone).start), LOOK_AHEAD.player);
+  return mapLive(useLiveList(query, { persist: true }), (sessions) => sessions.filter(({ end }) => end > now));
+}
