@@ -6,7 +6,7 @@ export const select = <C extends CollectionName>(collection: C, clauses: QueryCl
   ...clauses,
 });
 
-const valueAt = (record: unknown, path: string): unknown =>
+export const valueAt = (record: unknown, path: string): unknown =>
   path.split('.').reduce((value, key) => (value as Record<string, unknown> | null)?.[key], record);
 
 /** As in Firestore, a range never matches a value of another type. */

@@ -110,11 +110,12 @@ export const writeUnless = <C extends CollectionName>(
   collection: C,
   { id, ...fields }: Records[C],
   keep: (stored: Records[C]) => boolean,
+  parent?: string,
 ): Promise<void> =>
   runTransaction(
     database(),
     async (transaction) => {
-      const stored = await transaction.get(refOf(collection, id));
+      const stored = await transaction.get(refOf(collection, parent ? { parent, id } : id));
       if (!stored.exists() || !keep(recordOf<C>(stored))) transaction.set(stored.ref, fields);
     },
     { maxAttempts: 2 },

@@ -8,3 +8,5 @@ export function initialsOf(name: string): string {
     .map((word) => [...word][0] ?? '');
   return letters.slice(0, 2).join('').toUpperCase();
 }
+
+export const capped = (count: number, most = 99): string => (count > most ? `${most}+` : String(count));

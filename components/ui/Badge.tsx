@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themed, usePalette } from '../../hooks/usePalette';
 import { corner, space, type Tone } from '../../theme/tokens';
+import { capped } from '../../utils/labels';
 import { Txt } from './Txt';
 
 /** A status in a word, such as "Canceled". */
@@ -18,13 +19,21 @@ export function Badge({ label, tone = 'muted' }: { label: string; tone?: Tone })
 }
 
 /** How many things wait. Nothing shows for none. */
-export function Count({ value, style }: { value: number; style?: StyleProp<ViewStyle> }): ReactNode {
+export function Count({
+  value,
+  most,
+  style,
+}: {
+  value: number;
+  most?: number;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const styles = useStyles();
   if (value <= 0) return null;
   return (
     <View style={[styles.count, style]}>
       <Txt kind="caption" tone="onLime" maxFontSizeMultiplier={1.2} style={styles.text}>
-        {value > 99 ? '99+' : value}
+        {capped(value, most)}
       </Txt>
     </View>
   );

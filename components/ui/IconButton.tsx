@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { themed, usePalette } from '../../hooks/usePalette';
 import { corner, size, space, type Tone } from '../../theme/tokens';
+import { capped } from '../../utils/labels';
 import { Count } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
@@ -14,6 +15,7 @@ interface IconButtonProps {
   kind?: 'round' | 'lime' | 'bare' | 'floating';
   tone?: Tone;
   count?: number;
+  mostCounted?: number;
   busy?: boolean;
   disabled?: boolean;
 }
@@ -27,6 +29,7 @@ export function IconButton({
   kind = 'round',
   tone,
   count = 0,
+  mostCounted,
   busy,
   disabled,
 }: IconButtonProps): ReactNode {
@@ -35,7 +38,7 @@ export function IconButton({
   const shown = tone ?? (kind === 'lime' || kind === 'floating' ? 'onLime' : 'text');
   return (
     <Tap
-      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-label={count > 0 ? `${label}, ${capped(count, mostCounted)}` : label}
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : onPress}
@@ -46,7 +49,7 @@ export function IconButton({
       ) : (
         <Icon name={icon} size={kind === 'floating' ? 28 : 21} tone={shown} />
       )}
-      <Count value={count} style={styles.count} />
+      <Count value={count} most={mostCounted} style={styles.count} />
     </Tap>
   );
 }
