@@ -1,8 +1,18 @@
 import type { evaluationsCalls, EvaluationsRecords } from '../../../types/evaluations';
-
+import { ownedBy } from '../core/privacy';
 import type { Subject } from '../core/subject';
+import { deleteEvaluation, shareEvaluation, stopSharingEvaluation } from './sharing';
+import { addStarterSkills } from './skills';
 
 export const evaluations: Subject<EvaluationsRecords, typeof evaluationsCalls> = {
-  calls: {},
-  privacy: { collections: {} },
+  calls: { shareEvaluation, stopSharingEvaluation, deleteEvaluation },
+  on: { accountActivated: addStarterSkills },
+  privacy: {
+    collections: {
+      skills: ownedBy('coachId'),
+      evaluations: ownedBy('coachId'),
+      sharedEvaluations: { exportBy: ['playerId'], eraseBy: ['coachId'] },
+      evaluationSettings: ownedBy('id'),
+    },
+  },
 };
