@@ -1,0 +1,98 @@
+import { classPath } from '../../../domain/appPaths';
+import { byId, chunked, unique } from '../../../domain/lists';
+import { remindersDue, sessionsComingUp } from '../../../domain/queries/notices';
+import { releaseTime } from '../../../domain/quietHours';
+import { isUpcoming, markId } from '../../../domain/sessions';
+import { reminderNotice } from '../../../i18n/classNotices';
+import type { Account } from '../../../types/accounts';
+import { DAY, HOUR } from '../../../types/basics';
+import type { Session } from '../../../types/classes';
+import { REMINDER_HOURS, USUAL_REMINDER_HOURS, type NoticeDraft } from '../../../types/notices';
+import type { Context, Tx } from '../core/context';
+import { drain } from '../core/drain';
+import { quietHoursOf } from '../seats/quietHours';
+import { sessionLine } from './classNotices';
+import { deliver } from './deliver';
+import { sendParcels } from './parcels';
+
+const SCAN = 'latest';
+const SESSIONS_A_TRANSACTION = 100;
+
+/** A class that moves is reminded of again. */
+const reminderId = ({ id, start }: Session): string => `${id}_${start}`;
+
+async function planFor(tx: Tx, sessions: Session[]): Promise<void> {
+  const settings = byId(await tx.getAll('reminderSettings', unique(sessions.map(({ coachId }) => coachId))));
+  const planned = byId(await tx.getAll('reminders', sessions.map(reminderId)));
+  for (const session of sessions) {
+    const { coachId, start } = session;
+    const id = reminderId(session);
+    const lead = (settings.get(coachId)?.leadHours ?? USUAL_REMINDER_HOURS) * HOUR;
+    if (planned.has(id) || start - tx.now > lead) continue;
+    tx.set('reminders', { id, coachId, sessionId: session.id, start, dueAt: tx.now, purgeAt: new Date(start + DAY) });
+  }
+}
+
+/**
+ * Looks only at sessions that have passed one of the possible lead times since the last run.
+ * So a class made at short notice, or a changed setting, is caught at the next of them.
+ */
+async function planReminders({ db, now, transact }: Context): Promise<void> {
+  const scan = await db.get('reminderScans', SCAN);
+  const since = scan && scan.at <= now ? scan.at : 0;
+  const spans = REMINDER_HOURS.map((hours) => ({
+    start: Math.max(now, since + hours * HOUR),
+    end: now + hours * HOUR,
+  }));
+  const found = await Promise.all(spans.map((span) => db.find(sessionsComingUp(span))));
+  const sessions = [...byId(found.flat()).values()].filter(
+    (session) => isUpcoming(session, now) && session.playerIds.length > 0,
+  );
+  for (const some of chunked(sessions, SESSIONS_A_TRANSACTION)) await transact((tx) => planFor(tx, some));
+  await transact((tx) => tx.set('reminderScans', { id: SCAN, at: now }));
+}
+
+function reminderOf(session: Session, coach: Account, playerId: string): NoticeDraft {
+  const { phrase, values } = sessionLine(session);
+  return {
+    to: [{ playerId }],
+    topic: 'reminder',
+    title: reminderNotice.title,
+    body: phrase,
+    values: { ...values, coach: coach.name },
+    link: classPath(session.id),
+    sessionIds: [session.id],
+    onlyIf: { collection: 'sessions', id: session.id, field: 'status', equals: 'scheduled' },
+    mailPage: {
+      purpose: 'dropOut',
+      subject: markId(session.id, playerId),
+      label: reminderNotice.cannotCome,
+      expiresAt: session.start,
+    },
+  };
+}
+
+/** Quiet hours hold the whole reminder, so that it goes to whoever is in the class when they end. */
+async function remind(tx: Tx, context: Context, id: string): Promise<string[]> {
+  const reminder = await tx.get('reminders', id);
+  if (!reminder?.dueAt) return [];
+  const [session, coach] = await Promise.all([
+    tx.get('sessions', reminder.sessionId),
+    tx.get('users', reminder.coachId),
+  ]);
+  const stands = coach?.status === 'active' && session?.start === reminder.start && isUpcoming(session, tx.now);
+  const releaseAt = stands ? releaseTime(tx.now, await quietHoursOf(tx, coach.id), coach.zone) : tx.now;
+  const isHeld = releaseAt > tx.now;
+  tx.update('reminders', id, { dueAt: isHeld ? releaseAt : null });
+  if (!stands || isHeld) return [];
+  const drafts = session.playerIds.map((playerId) => reminderOf(session, coach, playerId));
+  return (await Promise.all(drafts.map((draft) => deliver(tx, context, draft)))).flat();
+}
+
+export async function sendReminders(context: Context): Promise<void> {
+  await planReminders(context);
+  await drain(
+    (limit) => context.db.find(remindersDue(context.now, limit)),
+    async ({ id }) => sendParcels(context, await context.transact((tx) => remind(tx, context, id))),
+  );
+}

@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** False while the app, or its browser tab, is out of sight. */
+export const useInForeground = (): boolean =>
+  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
