@@ -1,11 +1,14 @@
 import type { WeeklyHours, WeeklyRange } from '../types/availability';
 import type { Span } from '../types/basics';
-import { dateOf, datesFrom, daysBetween, instantAt, weekdayOf } from './time';
+import { dateOf, datesFrom, daysBetween, instantAt, minutesOf, weekdayOf } from './time';
 
 export const rangeText = ({ weekday, from, to }: WeeklyRange): string => `${weekday} ${from}-${to}`;
 
 export const rangesOf = (hours: Pick<WeeklyHours, 'ranges'> | null): WeeklyRange[] =>
   (hours?.ranges ?? []).map((text) => ({ weekday: Number(text[0]), from: text.slice(2, 7), to: text.slice(8, 13) }));
+
+export const minutesAWeek = (ranges: WeeklyRange[]): number =>
+  ranges.reduce((sum, { from, to }) => sum + minutesOf(to) - minutesOf(from), 0);
 
 /** In order, with those that touch or overlap made one. */
 export function joinedSpans(spans: Span[]): Span[] {

@@ -1,4 +1,6 @@
+import { requestSpan } from '../domain/classRequests';
 import type { Span } from '../types/basics';
+import { usePendingRequests } from './useRequests';
 
 /** A pending request, as the calendar draws it. */
 export interface RequestMarker extends Span {
@@ -9,5 +11,8 @@ export interface RequestMarker extends Span {
 }
 
 export function useRequestMarkers(): RequestMarker[] {
-  return [];
+  return usePendingRequests().map((request) => {
+    const { id, playerName, sessionId } = request;
+    return { id, playerName, sessionId, ...requestSpan(request) };
+  });
 }

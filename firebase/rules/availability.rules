@@ -28,3 +28,7 @@ match /unavailable/{blockId} {
   allow update: if userOwns() && isOwnBlock(incoming());
   allow delete: if userOwns();
 }
+
+match /classRequests/{requestId} {
+  allow read: if coachOwns() || isAboutMyEntry();
+}

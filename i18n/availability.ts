@@ -1,0 +1,71 @@
+import { phrases } from './translate';
+
+export const hoursWords = phrases({
+  title: { en: 'Working hours', es: 'Horario de trabajo', pt: 'Horário de trabalho' },
+  hint: {
+    en: 'Players can request a class in these hours. You can still schedule classes outside them.',
+    es: 'Tus jugadores pueden pedir clase en este horario. Tú puedes programar clases también fuera de él.',
+    pt: 'Os teus jogadores podem pedir aulas neste horário. Tu podes marcar aulas também fora dele.',
+  },
+  inZone: { en: 'Times are in {{zone}}.', es: 'Las horas son de {{zone}}.', pt: 'As horas são de {{zone}}.' },
+  notSet: { en: 'Not set', es: 'Sin definir', pt: 'Por definir' },
+  aWeek: { en: '{{time}} a week', es: '{{time}} a la semana', pt: '{{time}} por semana' },
+  dayOff: { en: 'Day off', es: 'Día libre', pt: 'Folga' },
+  from: { en: 'From', es: 'Desde', pt: 'Das' },
+  to: { en: 'To', es: 'Hasta', pt: 'Às' },
+  addRange: { en: 'Add hours', es: 'Añadir tramo', pt: 'Juntar período' },
+  removeRange: { en: 'Remove these hours', es: 'Quitar este tramo', pt: 'Remover este período' },
+  copy: { en: 'Copy to…', es: 'Copiar a…', pt: 'Copiar para…' },
+  copyTitle: { en: 'Copy {{day}} to', es: '{{day}}: copiar a', pt: '{{day}}: copiar para' },
+  incomplete: { en: 'Enter both times.', es: 'Indica las dos horas.', pt: 'Indica as duas horas.' },
+  backwards: { en: 'End after the start.', es: 'El final debe ser posterior.', pt: 'O fim tem de ser depois.' },
+  overlapping: { en: 'These hours overlap.', es: 'Estos tramos se solapan.', pt: 'Estes períodos sobrepõem-se.' },
+});
+
+export const availabilityWords = phrases({
+  title: { en: 'Availability', es: 'Disponibilidad', pt: 'Disponibilidade' },
+  usuallyFree: { en: 'Usually free', es: 'Suelo poder', pt: 'Costumo poder' },
+  tellCoach: { en: 'Show when you can play', es: 'Indica cuándo puedes jugar', pt: 'Indica quando podes jogar' },
+  gridHint: {
+    en: 'Tap or drag to mark when you can play. It saves as you go, and only your coaches see it.',
+    es: 'Toca o arrastra para marcar cuándo puedes jugar. Se guarda solo y únicamente lo ven tus entrenadores.',
+    pt: 'Toca ou arrasta para marcar quando podes jogar. Fica logo guardado e só os teus treinadores o veem.',
+  },
+  partOfDay: { en: 'Part of the day', es: 'Parte del día', pt: 'Parte do dia' },
+  morning: { en: 'Morning', es: 'Mañana', pt: 'Manhã' },
+  evening: { en: 'Evening', es: 'Tarde', pt: 'Tarde' },
+  free: { en: 'Free', es: 'Libre', pt: 'Livre' },
+  unavailable: { en: 'Unavailable', es: 'No disponible', pt: 'Indisponível' },
+  booked: { en: 'Already booked', es: 'Ya tiene clase', pt: 'Já tem aula' },
+  addBlock: { en: 'Add unavailable dates', es: 'Añadir una ausencia', pt: 'Adicionar uma ausência' },
+  addBlockHint: {
+    en: 'A trip, an injury, a busy afternoon',
+    es: 'Un viaje, una lesión, una tarde ocupada',
+    pt: 'Uma viagem, uma lesão, uma tarde ocupada',
+  },
+  removeBlock: { en: 'Remove {{when}}', es: 'Quitar {{when}}', pt: 'Remover {{when}}' },
+  blockRemoved: { en: 'Removed', es: 'Eliminada', pt: 'Removida' },
+  allDay: { en: 'All day', es: 'Todo el día', pt: 'Todo o dia' },
+  firstDay: { en: 'First day', es: 'Primer día', pt: 'Primeiro dia' },
+  lastDay: { en: 'Last day', es: 'Último día', pt: 'Último dia' },
+  blockOver: { en: 'This has already passed.', es: 'Esto ya ha pasado.', pt: 'Isto já passou.' },
+  blockTooLong: { en: 'A year is the most.', es: 'El máximo es un año.', pt: 'O máximo é um ano.' },
+  tooManyBlocks: {
+    en: '{{limit}} is the most. Remove one to add another.',
+    es: 'El máximo es {{limit}}. Quita una para añadir otra.',
+    pt: 'O máximo é {{limit}}. Remove uma para adicionar outra.',
+  },
+  notShared: {
+    en: '{{name}} has not said when they are free.',
+    es: '{{name}} no ha indicado cuándo puede.',
+    pt: '{{name}} não indicou quando pode.',
+  },
+  findTime: { en: 'Find a time', es: 'Buscar hueco', pt: 'Procurar hora' },
+  findTimeHint: {
+    en: 'Your free times in the next four weeks, with those that suit the chosen players first.',
+    es: 'Tus huecos de las próximas cuatro semanas, empezando por los que mejor van a los jugadores elegidos.',
+    pt: 'As tuas horas livres nas próximas quatro semanas, a começar pelas que mais convêm aos jogadores escolhidos.',
+  },
+  someFree: { en: '{{free}} of {{all}} free', es: 'Libres: {{free}} de {{all}}', pt: 'Livres: {{free}} de {{all}}' },
+  cannotCome: { en: 'Unavailable: {{names}}', es: 'No disponible: {{names}}', pt: 'Indisponível: {{names}}' },
+});
