@@ -38,15 +38,28 @@ export const bundleDevFunctions = (): Promise<unknown> => build(DEV_FUNCTIONS);
 
 export const watchDevFunctions = async (): Promise<void> => (await context(DEV_FUNCTIONS)).watch();
 
-/** Exports the Expo project in `project` (the root, or `dev`) to a folder inside it. */
-export async function exportApp(
-  project: string,
-  platforms: string[],
-  output: string,
-  env: Record<string, string> = {},
-): Promise<string> {
-  const args = ['export', ...platforms.flatMap((platform) => ['-p', platform]), '--output-dir', output];
-  await promisify(execFile)(EXPO_CLI, args, { cwd: inRoot(project), env: { ...process.env, ...EXPO_ENV, ...env } });
+interface Export {
+  /** The root unless it is `dev`. */
+  project?: string;
+  platforms: string[];
+  /** A folder inside the project. */
+  output: string;
+  env?: Record<string, string>;
+  sourceMaps?: boolean;
+}
+
+export async function exportApp({ project = '.', platforms, output, env, sourceMaps }: Export): Promise<string> {
+  const args = [
+    'export',
+    ...platforms.flatMap((platform) => ['-p', platform]),
+    '--output-dir',
+    output,
+    ...(sourceMaps ? ['--source-maps'] : []),
+  ];
+  await promisify(execFile)(EXPO_CLI, args, {
+    cwd: inRoot(project),
+    env: { ...process.env, NODE_ENV: 'production', ...EXPO_ENV, ...env },
+  });
   if (platforms.includes('web')) await addOfflineShell(inRoot(project, output));
   return inRoot(project, output);
 }

@@ -8,5 +8,9 @@ module.exports = function metroConfig(projectRoot) {
   });
   // The web's QR decoder is served with the app.
   config.resolver.assetExts.push('wasm');
+  // Settings are compiled in, and Metro's cache would otherwise keep those of an earlier build.
+  config.cacheVersion += Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .join();
   return config;
 };

@@ -4,6 +4,7 @@ import express from 'express';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
 import { exportApp, inRoot } from '../../scripts/bundles';
 import { LOOPBACK } from '../addresses';
 import { DEV_PASSWORD } from '../sample/people';
@@ -16,17 +17,18 @@ export const copyPageTemplate = (): void => cpSync(inRoot('public'), inRoot('dev
 export async function exportDevApp(): Promise<string> {
   if (process.env.CANASTO_SKIP_EXPORT) return inRoot('dev/dist');
   copyPageTemplate();
-  return exportApp('dev', ['web'], 'dist');
+  return exportApp({ project: 'dev', platforms: ['web'], output: 'dist' });
 }
 
 /** Serves an exported web app as a static host would: gzipped, with every other address giving the app. */
-export async function serveExport(folder: string, port: number): Promise<void> {
+export async function serveExport(folder: string, port: number): Promise<string> {
   const server = express()
     .use(compression({ filter: () => true }))
     .use(express.static(folder, { index: false, immutable: true, maxAge: '1y' }))
     .use((_, response) => response.sendFile('index.html', { root: folder }))
     .listen(port, LOOPBACK);
   await once(server, 'listening');
+  return `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`;
 }
 
 /** How Playwright starts the Chromium named by `CHROMIUM_PATH`, or the one on the PATH. */
