@@ -1,10 +1,12 @@
 import { ask, toast } from '../context/feedback';
+import { common } from '../i18n/common';
 import { dropOutWords as words } from '../i18n/dropOuts';
 import { call } from '../services/call';
 import type { Session } from '../types/classes';
 import type { Player } from '../types/roster';
 import { dotted } from '../utils/labels';
 import { useAction, type Action } from './useAction';
+import { useCall } from './useCall';
 import { useFormat } from './useFormat';
 import { useT } from './useT';
 
@@ -14,10 +16,16 @@ interface DropOutOptions {
   onDone?(): void;
 }
 
+export function useUndoDropOut(): Action<[{ dropOutId: string }]> {
+  const t = useT();
+  return useCall('undoDropOut', { onDone: () => toast(t(words.undone)) });
+}
+
 /** Names some upcoming classes, says whether each counts as excused or absent, and frees the seats once confirmed. */
 export function useDropOut({ player, onDone }: DropOutOptions = {}): Action<[sessions: Session[]]> {
   const t = useT();
   const format = useFormat();
+  const undo = useUndoDropOut();
   return useAction(async (sessions: Session[]) => {
     const count = sessions.length;
     if (count === 0) return;
@@ -38,8 +46,9 @@ export function useDropOut({ player, onDone }: DropOutOptions = {}): Action<[ses
       dismiss: t(words.keep, { count }),
     });
     if (excuse === undefined) return;
-    await call('dropOut', { ...seats, lateCount: late.length, excuse });
-    toast(t(words.freed, { count }));
+    const { dropOutIds } = await call('dropOut', { ...seats, lateCount: late.length, excuse });
+    const undoAll = (): void => dropOutIds.forEach((dropOutId) => void undo.run({ dropOutId }));
+    toast(t(words.freed, { count }), { action: { label: t(common.undo), run: undoAll } });
     onDone?.();
   });
 }

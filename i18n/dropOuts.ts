@@ -34,6 +34,20 @@ export const dropOutWords = phrases({
     es: { one: 'Mantener la plaza', other: 'Mantener las plazas' },
     pt: { one: 'Manter o lugar', other: 'Manter os lugares' },
   },
+  notComing: { en: 'Not coming', es: 'No vienen', pt: 'Não vêm' },
+  missing: { en: 'Classes you will miss', es: 'Clases a las que no irás', pt: 'Aulas a que vais faltar' },
+  undoFor: { en: 'Undo: {{what}}', es: 'Deshacer: {{what}}', pt: 'Anular: {{what}}' },
+  undone: { en: 'Back in the class', es: 'De nuevo en la clase', pt: 'De volta à aula' },
+  coachKnows: {
+    en: 'Your coach has been told.',
+    es: 'Tu entrenador ya lo sabe.',
+    pt: 'O teu treinador já foi avisado.',
+  },
+  ifComing: {
+    en: 'If you are coming, there is nothing to do.',
+    es: 'Si vas a ir, no tienes que hacer nada.',
+    pt: 'Se vais à aula, não tens de fazer nada.',
+  },
   freed: {
     en: { one: 'Seat freed', other: '{{count}} seats freed' },
     es: { one: 'Plaza liberada', other: '{{count}} plazas liberadas' },
@@ -58,6 +72,9 @@ export const dropOutNotices = phrases({
     es: '{{title}}, {{when}}. Cuenta como ausencia.',
     pt: '{{title}}, {{when}}. Conta como falta.',
   },
+  backTitle: { en: '{{name}} is coming after all', es: '{{name}} al final sí viene', pt: '{{name}} afinal vem' },
+  restoredTitle: { en: 'You have your seat back', es: 'Vuelves a tener tu plaza', pt: 'Tens o teu lugar de volta' },
+  classBody: { en: '{{title}}, {{when}}.', es: '{{title}}, {{when}}.', pt: '{{title}}, {{when}}.' },
   severalBody: {
     en: '{{count}} classes. The first is {{title}}, {{when}}.',
     es: '{{count}} clases. La primera es {{title}}, {{when}}.',
@@ -71,6 +88,7 @@ export const dropOutRefusals = phrases({
     es: 'Esta clase ya ha empezado o está cancelada.',
     pt: 'Esta aula já começou ou está cancelada.',
   },
+  seatTaken: { en: 'Seat taken', es: 'Plaza ocupada', pt: 'Lugar ocupado' },
   cutOffPassed: {
     en: 'The cut-off has just passed, so it would now count as absent. Nothing was changed.',
     es: 'El plazo de aviso acaba de terminar y ahora contaría como ausencia. No se ha cambiado nada.',

@@ -1,4 +1,20 @@
+import { object } from 'yup';
 import type { Instant, PlainDate } from './basics';
+import { callable } from './contract';
+import { field } from './fields';
+
+export const BILLING_LIMITS = {
+  /** In minor units. */
+  amount: 1_000_000_000,
+  note: 200,
+  packClasses: 100,
+  makeUpDays: 365,
+  /** How long ago a line may be dated. */
+  backDays: 366,
+  /** A pack is running out with this many classes left, or this many days. */
+  lowClasses: 2,
+  lowDays: 7,
+};
 
 /** How many decimals each currency has. Money is always a whole number of its minor unit. */
 export const CURRENCY_DECIMALS = {
@@ -18,6 +34,7 @@ export const CURRENCY_DECIMALS = {
   PYG: 0,
 };
 export type Currency = keyof typeof CURRENCY_DECIMALS;
+export const CURRENCIES = Object.keys(CURRENCY_DECIMALS) as Currency[];
 
 /** Its id is the coach's. Missing means `USUAL_BILLING`. */
 export interface BillingSettings {
@@ -48,7 +65,7 @@ export interface Terms {
   classPrice: number;
 }
 
-interface LedgerLine {
+export interface LedgerLine {
   id: string;
   coachId: string;
   playerId: string;
@@ -67,6 +84,7 @@ export type SeatOutcome = 'present' | 'late' | 'absent' | 'excused' | 'canceled'
 /** Follows from a mark and its session, and has the mark's id. Its note is the class's title. */
 export interface ClassEntry extends LedgerLine {
   kind: 'class';
+  start: Instant;
   outcome: SeatOutcome;
   /** A seat in a class that is not one of the player's own. */
   isGuest: boolean;
@@ -99,13 +117,67 @@ export interface Balance extends Standing {
   /** The standing before `at`, so that a change reads only the recent lines. */
   checkpoint: { at: Instant; standing: Standing };
   nextFeeAt: Instant | null;
-  remindedAt: Instant | null;
+}
+
+/** Asks for one player's seats in some changed sessions to be counted again. */
+export interface Recount {
+  id: string;
+  coachId: string;
+  playerId: string;
+  sessionIds: string[];
 }
 
 export interface BillingRecords {
   billingSettings: BillingSettings;
   ledger: LedgerEntry;
   balances: Balance;
+  recounts: Recount;
 }
 
-export const billingCalls = {};
+export const billingSettingsSchema = object({
+  enabled: field.flag(),
+  currency: field.choice(CURRENCIES),
+  makeUpWhenExcused: field.flag(),
+  makeUpWhenCanceled: field.flag(),
+  makeUpDays: field.whole(1, BILLING_LIMITS.makeUpDays),
+});
+
+const amount = field.whole(0, BILLING_LIMITS.amount);
+const dated = object({ playerId: field.id(), date: field.date() });
+
+export const termsSchema = dated.shape({
+  plan: field.choice(PLANS).nullable(),
+  monthPrice: amount,
+  classPrice: amount,
+});
+
+export const packSchema = dated.shape({
+  classes: field.whole(1, BILLING_LIMITS.packClasses),
+  amount,
+  /** The last day on which it can be used. */
+  lastDay: field.date().nullable(),
+  /** Also records its payment. */
+  paid: field.flag(),
+});
+
+export const moneySchema = dated.shape({
+  kind: field.choice(['payment', 'charge']),
+  amount: field.whole(1, BILLING_LIMITS.amount),
+  note: field.text(BILLING_LIMITS.note),
+});
+
+export const REMINDER_TOPICS = ['owed', 'pack'] as const;
+export type ReminderTopic = (typeof REMINDER_TOPICS)[number];
+
+export const billingCalls = {
+  saveBillingSettings: callable('coach', billingSettingsSchema).returns(),
+  /** How a player pays from a date on. It replaces any later terms and monthly fees. */
+  setTerms: callable('coach', termsSchema).returns(),
+  sellPack: callable('coach', packSchema).returns(),
+  recordMoney: callable('coach', moneySchema).returns(),
+  /** A payment, charge, fee or pack. A class changes only with its mark. */
+  deleteLedgerEntry: callable('coach', object({ entryId: field.id() })).returns(),
+  remindOfBalance: callable('coach', object({ playerId: field.id(), topic: field.choice(REMINDER_TOPICS) })).returns<{
+    heldUntil: Instant | null;
+  }>(),
+};

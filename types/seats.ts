@@ -1,6 +1,6 @@
 import { object, type InferType } from 'yup';
 import type { Instant, Purged, Span } from './basics';
-import { callable } from './contract';
+import { callable, noInput } from './contract';
 import { field, problem } from './fields';
 
 export const SEAT_LIMITS = {
@@ -14,6 +14,8 @@ export const SEAT_LIMITS = {
   waitingDays: 28,
   /** Automatic filling starts no earlier than this before a class. */
   autoFillDays: 7,
+  /** How far back the ranking remembers who was asked. */
+  askedDays: 30,
   /** How long a seat's records outlive their class. */
   keptDays: 90,
 };
@@ -56,11 +58,61 @@ export interface DropOut extends SeatRecord {
   seat: 'free' | 'taken' | 'canceled';
 }
 
+export interface SeatInvitation extends SeatRecord {
+  coachName: string;
+  levelName: string;
+  /** `taken`: the class filled first. `withdrawn`: by the coach, or the class was canceled or moved. */
+  status: 'open' | 'accepted' | 'declined' | 'taken' | 'withdrawn';
+  /** Later than `createdAt` if quiet hours hold it. */
+  arrivesAt: Instant;
+  expiresAt: Instant;
+}
+
+/** An open invitation shows as held before it arrives, and as expired after its time to answer. */
+export type InvitationState = SeatInvitation['status'] | 'held' | 'expired';
+
+/** Automatic filling at work on a class. Its id is the session's. */
+export interface SeatSearch {
+  id: string;
+  coachId: string;
+  dueAt: Instant;
+}
+
+export type RankReason = 'waiting' | 'sameLevel' | 'otherLevel' | 'makeUp' | 'side' | 'free' | 'notAsked' | 'silent';
+export type SkipReason =
+  'droppedOut' | 'invited' | 'declined' | 'excluded' | 'unreachable' | 'unavailable' | 'dayLimit';
+
+export interface Candidate {
+  playerId: string;
+  name: string;
+  reasons: RankReason[];
+}
+
+/** What would happen if a class sent invitations now. */
+export interface InvitationPlan {
+  /** Why none can be sent. */
+  obstacle: 'notUpcoming' | 'classFull' | 'tooLate' | 'classLimit' | null;
+  /** How many this batch may hold. */
+  room: number;
+  arrivesAt: Instant;
+  expiresAt: Instant;
+  isHeld: boolean;
+  /** Best first. */
+  candidates: Candidate[];
+  skipped: { name: string; reason: SkipReason }[];
+}
+
 export interface SeatsRecords {
   /** Its id is the coach's. */
   inviteRules: InviteRules & { id: string };
   dropOuts: DropOut;
+  seatInvitations: SeatInvitation;
+  /** Their ids are those of the marks that the players would get. */
+  waitingPlaces: SeatRecord;
+  seatSearches: SeatSearch;
 }
+
+export type SeatCollection = 'dropOuts' | 'seatInvitations' | 'waitingPlaces';
 
 /** Only a coach names the player. */
 const playerId = field.id().optional();
@@ -80,5 +132,21 @@ export const seatsCalls = {
       /** A coach may excuse a late drop-out. */
       excuse: field.flag().optional(),
     }),
-  ).returns(),
+  ).returns<{ dropOutIds: string[] }>(),
+  undoDropOut: callable('active', object({ dropOutId: field.id() })).returns(),
+  planInvitations: callable('coach', object({ sessionId: field.id() })).returns<InvitationPlan>(),
+  /** Leaves out whoever the restrictions skip. */
+  sendInvitations: callable(
+    'coach',
+    object({
+      sessionId: field.id(),
+      playerIds: field.list(field.id(), SEAT_LIMITS.atOnce).min(1, problem('required')),
+    }),
+  ).returns<{ count: number; heldUntil: Instant | null }>(),
+  withdrawInvitation: callable('coach', object({ invitationId: field.id() })).returns(),
+  answerInvitation: callable('player', object({ invitationId: field.id(), accept: field.flag() })).returns(),
+  /** The full classes that the caller may wait for. */
+  fullClasses: callable('player', noInput).returns<ClassGlimpse[]>(),
+  joinWaitingList: callable('player', object({ sessionId: field.id() })).returns(),
+  leaveWaitingList: callable('active', object({ placeId: field.id() })).returns(),
 };

@@ -26,3 +26,5 @@ export const newSeatRecord = (session: Session, player: Player, createdAt: Insta
   playerName: player.name,
   createdAt,
 });
+
+export const invitationPath = (invitationId: string): string => `/invitations/${invitationId}`;

@@ -2,7 +2,7 @@ import { classPath } from '../../../domain/appPaths';
 import { grouped, unique } from '../../../domain/lists';
 import { newSeatRecord } from '../../../domain/seats/records';
 import { isPastCutOff } from '../../../domain/seats/rules';
-import { isUpcoming, newMark, withoutSeat } from '../../../domain/sessions';
+import { freeSeats, isUpcoming, markId, newMark, withoutSeat } from '../../../domain/sessions';
 import { dropOutNotices, dropOutRefusals } from '../../../i18n/dropOuts';
 import { refusals } from '../../../i18n/problems';
 import type { Instant } from '../../../types/basics';
@@ -10,15 +10,15 @@ import type { Session } from '../../../types/classes';
 import { refusal } from '../../../types/contract';
 import type { Player } from '../../../types/roster';
 import type { seatsCalls } from '../../../types/seats';
-import { saveSessions } from '../classes/booking';
+import { saveSessions, takeSeat } from '../classes/booking';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
 import { notify } from '../core/notify';
 import type { Reader } from '../core/store';
-import { entriesOf } from './entries';
+import { entriesOf, needMine } from './entries';
 import { inviteRulesOf } from './rules';
 
-interface HeldSeat {
+export interface HeldSeat {
   session: Session;
   player: Player;
   cutOffHours: number;
@@ -91,4 +91,23 @@ export const dropOut: Handler<typeof seatsCalls.dropOut> = (input, { me, transac
     const held = await heldSeats(tx, await entriesOf(tx, me, input.playerId), input.sessionIds, tx.now);
     const seats = byCoach && input.excuse ? held.map((seat) => ({ ...seat, isLate: false })) : held;
     await giveUpSeats(tx, seats, { byCoach, lateCount: input.lateCount });
+    return { dropOutIds: seats.map(({ session, player }) => markId(session.id, player.id)) };
+  });
+
+/** Seating the player again is what clears the drop-out and its mark: see `followSessions`. */
+export const undoDropOut: Handler<typeof seatsCalls.undoDropOut> = ({ dropOutId }, { me, transact }) =>
+  transact(async (tx) => {
+    const { sessionId, playerId, playerName, coachId } = await needMine(tx, 'dropOuts', dropOutId, me);
+    const session = await tx.need('sessions', sessionId);
+    if (!isUpcoming(session, tx.now)) throw refusal(dropOutRefusals, 'notUpcoming');
+    if (freeSeats(session) <= 0) throw refusal(dropOutRefusals, 'seatTaken');
+    await takeSeat(tx, session, playerId);
+    await notify(tx, {
+      to: [me.id === coachId ? { playerId } : { userId: coachId }],
+      topic: 'seat',
+      title: me.id === coachId ? dropOutNotices.restoredTitle : dropOutNotices.backTitle,
+      body: dropOutNotices.classBody,
+      values: { name: playerName, title: session.title, when: { dayTime: session.start } },
+      link: classPath(sessionId),
+    });
   });
