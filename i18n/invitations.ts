@@ -28,14 +28,9 @@ export const invitationWords = phrases({
     pt: 'Retirar o convite a {{name}}',
   },
   withdrawAction: { en: 'Withdraw', es: 'Retirar', pt: 'Retirar' },
-  best: { en: 'Best matches', es: 'Mejores opciones', pt: 'Melhores opções' },
-  chosen: {
-    en: '{{count}} of at most {{room}}',
-    es: '{{count}} de un máximo de {{room}}',
-    pt: '{{count}} de um máximo de {{room}}',
-  },
+  best: { en: 'Best first · up to {{room}} at once', es: 'Por afinidad · hasta {{room}} a la vez', pt: 'Por afinidade · até {{room}} de cada vez' },
   search: { en: 'Search players', es: 'Buscar jugadores', pt: 'Procurar jogadores' },
-  noMatch: { en: 'No player has that name.', es: 'Ningún jugador se llama así.', pt: 'Nenhum jogador tem esse nome.' },
+  noMatch: { en: 'No players found.', es: 'No se han encontrado jugadores.', pt: 'Nenhum jogador encontrado.' },
   skipped: { en: 'Skipped', es: 'No se invita a', pt: 'Ficam de fora' },
   arrivesNow: {
     en: 'Arrives at once. Deadline to answer: {{by}}.',

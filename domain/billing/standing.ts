@@ -1,5 +1,5 @@
 import { DAY, type Instant } from '../../types/basics';
-import { BILLING_LIMITS, type Standing } from '../../types/billing';
+import { BILLING_LIMITS, type ReminderTopic, type Standing } from '../../types/billing';
 
 export const CLEAN_SLATE: Standing = {
   plan: null,
@@ -25,6 +25,22 @@ export const classesLeft = (standing: Standing, at: Instant): number =>
   packsLeft(standing, at).reduce((sum, { left }) => sum + left, 0);
 
 /** Few classes are left, or will be once a pack expires in the coming days. */
-export const isRunningOut = (standing: Standing, now: Instant): boolean =>
+const isRunningOut = (standing: Standing, now: Instant): boolean =>
   standing.uncovered > 0 ||
   (standing.plan === 'pack' && classesLeft(standing, now + BILLING_LIMITS.lowDays * DAY) <= BILLING_LIMITS.lowClasses);
+
+export const needsReminder = (standing: Standing, topic: ReminderTopic, now: Instant): boolean =>
+  topic === 'owed' ? standing.owed > 0 : isRunningOut(standing, now);
+
+/** The most pressing first. Someone who has left may still owe, but needs no new pack. */
+export function needingReminder<T extends { standing: Standing; archived: boolean }>(
+  players: T[],
+  topic: ReminderTopic,
+  now: Instant,
+): T[] {
+  const urgency = ({ standing }: T): number =>
+    topic === 'owed' ? standing.owed : standing.uncovered - classesLeft(standing, now);
+  return players
+    .filter(({ standing, archived }) => needsReminder(standing, topic, now) && (topic === 'owed' || !archived))
+    .sort((a, b) => urgency(b) - urgency(a));
+}

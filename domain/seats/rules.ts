@@ -31,6 +31,17 @@ export function invitationState(invitation: SeatInvitation, now: Instant): Invit
 export const awaitsAnswer = ({ status, expiresAt }: SeatInvitation, now: Instant): boolean =>
   status === 'open' && now < expiresAt;
 
+/** Of each class's latest invitation, those to answer, and then those whose seat went within the time to answer. */
+export function currentInvitations(invitations: SeatInvitation[], now: Instant): SeatInvitation[] {
+  const latest = invitations.filter(
+    ({ sessionId, createdAt }) => !invitations.some((other) => other.sessionId === sessionId && other.createdAt > createdAt),
+  );
+  return [
+    ...latest.filter((invitation) => invitationState(invitation, now) === 'open'),
+    ...latest.filter(({ status, expiresAt }) => status === 'taken' && now < expiresAt),
+  ];
+}
+
 export const suitsLevel = (session: Session, player: Player): boolean =>
   session.levelId === null || session.levelId === player.levelId;
 

@@ -7,7 +7,7 @@ match /ledger/{entryId} {
 }
 
 match /balances/{playerId} {
-  // A profile listens for a balance that may not exist yet.
-  allow get: if isCoach() && resource == null;
+  // A screen listens for a balance that may not exist yet.
+  allow get: if isActive() && resource == null;
   allow read: if coachOwns() || isAboutMyEntry();
 }

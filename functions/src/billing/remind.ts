@@ -1,5 +1,5 @@
 import { balancePath } from '../../../domain/billing/entries';
-import { isRunningOut } from '../../../domain/billing/standing';
+import { needsReminder } from '../../../domain/billing/standing';
 import { releaseTime } from '../../../domain/quietHours';
 import { isReachable } from '../../../domain/seats/rules';
 import { billingRefusals } from '../../../i18n/billingNotices';
@@ -21,7 +21,7 @@ export const remindOfBalance: Handler<typeof billingCalls.remindOfBalance> = ({ 
       tx.get('balances', playerId),
       quietHoursOf(tx, me.id),
     ]);
-    if (!balance || !(topic === 'owed' ? balance.owed > 0 : isRunningOut(balance, tx.now)))
+    if (!balance || !needsReminder(balance, topic, tx.now))
       throw refusal(billingRefusals, 'nothingToRemind');
     if (!isReachable(player)) throw refusal(billingRefusals, 'unreachable');
     if ((await spend(tx, `balance/${playerId}/${topic}`, { most: 1, per: DAY })) > 0)

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { BalanceLists } from '../../components/billing/BalanceLists';
+import { Blank } from '../../components/ui/Blank';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Loaded } from '../../components/ui/Loaded';
+import { Screen } from '../../components/ui/Screen';
+import { useMe } from '../../context/account';
+import { useBillingSettings } from '../../hooks/useBilling';
+import { useT } from '../../hooks/useT';
+import { billingWords as words } from '../../i18n/billing';
+import { billingFormWords } from '../../i18n/billingForms';
+
+export function PaymentsScreen(): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const live = useBillingSettings(useMe().id);
+  const openSettings = (): void => navigation.navigate('PaymentSettings');
+  return (
+    <Screen
+      title={t(words.title)}
+      width="form"
+      actions={live.data?.enabled && <IconButton icon="options-outline" label={t(billingFormWords.settings)} onPress={openSettings} />}
+    >
+      <Loaded live={live}>
+        {(settings) =>
+          settings.enabled ? (
+            <BalanceLists settings={settings} />
+          ) : (
+            <Blank icon="wallet-outline" title={t(words.offTitle)} body={t(words.offBody)}>
+              <Button kind="lime" label={t(words.setUp)} onPress={openSettings} />
+            </Blank>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
