@@ -1,4 +1,5 @@
-import { common } from '../../i18n/common';
+import { ImportMenuRow } from '../../components/transfer/ImportMenuRow';
+import { playerWords } from '../../i18n/players';
 import { ImportScreen } from '../coach/ImportScreen';
 import type { Area } from './route';
 
@@ -7,5 +8,6 @@ export type TransferParams = {
 };
 
 export const transferArea: Area<TransferParams> = {
-  routes: { ImportPlayers: { path: 'import', title: common.loading, role: 'coach', screen: () => ImportScreen } },
+  routes: { ImportPlayers: { path: 'import', title: playerWords.import, role: 'coach', screen: () => ImportScreen } },
+  menu: [{ group: 'data', role: 'coach', row: () => ImportMenuRow }],
 };

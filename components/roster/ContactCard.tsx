@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { ageOn } from '../../domain/age';
@@ -47,7 +48,9 @@ export function ContactCard({ player, onEdit }: { player: Player; onEdit(): void
   return (
     <Section title={t(words.contact)}>
       <RowPanel>
-        {phone ? <Row title={phone} controls={phoneButtons} /> : null}
+        {phone ? (
+          <Row title={parsePhoneNumberFromString(number)?.formatInternational() ?? phone} controls={phoneButtons} />
+        ) : null}
         {email ? <Row title={email} controls={mailButton} /> : null}
         {!phone && !email && <Row icon="add" title={t(words.addContact)} onPress={onEdit} />}
         {birthDate ? (
