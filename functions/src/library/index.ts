@@ -1,8 +1,10 @@
 import type { libraryCalls, LibraryRecords } from '../../../types/library';
-
+import { ownedBy } from '../core/privacy';
 import type { Subject } from '../core/subject';
+import { relevelExercises } from './levels';
 
 export const library: Subject<LibraryRecords, typeof libraryCalls> = {
   calls: {},
-  privacy: { collections: {} },
+  on: { levelDeleted: relevelExercises },
+  privacy: { collections: { exercises: ownedBy('coachId') } },
 };

@@ -1,0 +1,61 @@
+import type { BoardStep, Point } from '../../types/library';
+import { heading, nearest, onCourt, shifted } from './court';
+import { along, firstMetres, lastOf, lengthOf } from './curves';
+import { carriedBy, withGrip, type Grip } from './grips';
+import { trailsOf } from './trails';
+
+/** SVG path data, in metres. */
+export interface Arrows {
+  shafts: string;
+  heads: string;
+}
+
+const HEAD_LENGTH = 0.5;
+const HEAD_WIDTH = 0.44;
+
+function outline(points: Point[]): string {
+  'worklet';
+  return `M${points.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
+}
+
+/** Lines that end in arrowheads. */
+export function arrowsAlong(lines: Point[][], shrink: number): Arrows {
+  'worklet';
+  const arrows = { shafts: '', heads: '' };
+  for (const line of lines) {
+    const shaft = firstMetres(line, lengthOf(line) - HEAD_LENGTH * shrink);
+    const neck = lastOf(shaft);
+    const { x, y } = heading(neck, lastOf(line));
+    const barb = (HEAD_WIDTH * shrink) / 2;
+    arrows.shafts += outline(shaft);
+    arrows.heads += `${outline([lastOf(line), shifted(neck, { x: y, y: -x }, barb), shifted(neck, { x: -y, y: x }, barb)])}Z`;
+  }
+  return arrows;
+}
+
+/** The lines of the paths that a drag changes, as they are with the grip where it is now. */
+export function linesMovedBy(step: BoardStep, grip: Grip): Point[][] {
+  'worklet';
+  const ids = carriedBy(step, grip);
+  const { items, paths } = withGrip(step, grip);
+  return trailsOf({ items, paths: paths.filter(({ itemId }) => ids.includes(itemId)) }).map(({ line }) => line);
+}
+
+const SHORTEST_TO_CARRY_NUMBER = 3.5;
+const NUMBER_GAP = 0.6;
+const SHARES_FOR_NUMBER = [0.36, 0.64, 0.24, 0.76];
+
+/** Where each line's number goes: on a long line or beside a short one, clear of the items and the other numbers. */
+export function numberPlaces(lines: Point[][], items: Point[]): Point[] {
+  const taken = [...items];
+  return lines.map((line) => {
+    const { x, y } = heading(along(line, 0), lastOf(line));
+    const places =
+      lengthOf(line) >= SHORTEST_TO_CARRY_NUMBER
+        ? SHARES_FOR_NUMBER.map((share) => along(line, share))
+        : [1, -1, 1.6, -1.6].map((side) => onCourt(shifted(along(line, 0.65), { x: y, y: -x }, side * NUMBER_GAP)));
+    const place = places.find((point) => !nearest(taken, point, 1.5 * NUMBER_GAP)) ?? lastOf(places);
+    taken.push(place);
+    return place;
+  });
+}
