@@ -10,3 +10,7 @@ export function ageOn(birthDate: PlainDate, today: PlainDate): number {
 }
 
 export const needsConsent = (birthDate: PlainDate, today: PlainDate): boolean => ageOn(birthDate, today) < CONSENT_AGE;
+
+/** The first day on which no guardian's consent is needed. */
+export const consentEndsOn = (birthDate: PlainDate): PlainDate =>
+  `${Number(birthDate.slice(0, 4)) + CONSENT_AGE}${birthDate.slice(4)}`;

@@ -1,0 +1,9 @@
+import type { Instant } from '../../types/basics';
+import { select } from '../select';
+
+export const accountsToReview = (now: Instant, limit: number) =>
+  select('users', { where: [['reviewAt', '<=', now]], orderBy: ['reviewAt', 'asc'], limit });
+
+export const anyPlayerOf = (coachId: string) => select('players', { where: [['coachId', '==', coachId]], limit: 1 });
+
+export const anySessionOf = (coachId: string) => select('sessions', { where: [['coachId', '==', coachId]], limit: 1 });
