@@ -1,9 +1,34 @@
-import { object, string } from 'yup';
-import { signIn } from '../services/signIn';
-import { field, problem } from '../types/fields';
-import { useForm } from './useForm';
+import { useState } from 'react';
+import { object } from 'yup';
+import { savePreferences } from '../services/preferences';
+import { sendPasswordReset, sendUsernameReminder, signIn, type Credentials } from '../services/signIn';
+import type { Language } from '../types/basics';
+import { credential } from '../types/signUp';
+import { useForm, type Binding, type Form } from './useForm';
+import { useLanguage } from './useT';
 
-const schema = object({ identifier: field.name(254).lowercase(), password: string().required(problem('required')) });
+const signInSchema = object({ identifier: credential.handle(), password: credential.password() });
 
-export const useSignInForm = () =>
-  useForm({ initialValues: { identifier: '', password: '' }, schema, onSubmit: signIn });
+export const useSignInForm = (): Form<Credentials> =>
+  useForm({ initialValues: { identifier: '', password: '' }, schema: signInSchema, onSubmit: signIn });
+
+const recoverySchema = object({ email: credential.email() });
+const SENDERS = { password: sendPasswordReset, username: sendUsernameReminder };
+
+export type Forgotten = keyof typeof SENDERS;
+
+export function useRecoveryForm(forgotten: Forgotten): { form: Form<{ email: string }>; sentTo?: string } {
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useForm({
+    initialValues: { email: '' },
+    schema: recoverySchema,
+    onSubmit: ({ email }) => SENDERS[forgotten](email).then(() => setSentTo(email)),
+  });
+  return { form, sentTo };
+}
+
+/** The language before there is an account to hold one. */
+export const useDeviceLanguage = (): Binding<Language> => ({
+  value: useLanguage(),
+  onChange: (language) => savePreferences({ language }),
+});

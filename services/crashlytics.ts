@@ -1,3 +1,8 @@
+import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from '../types/adapters';
 
-export const createCrashReporter = (): CrashReporter | undefined => undefined;
+export function createCrashReporter(): CrashReporter | undefined {
+  // Made at launch, since making it also installs the handler for uncaught errors.
+  const crashlytics = getCrashlytics();
+  return { record: (error) => recordError(crashlytics, error) };
+}
