@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { plugIn } from '../services/adapters';
 import { watchNetwork } from '../services/connection';
 import { watchIncomingLinks } from '../services/heldLink';
+import { watchNotificationTaps } from '../services/notificationTaps';
 import { loadPreferences } from '../services/preferences';
 import { sessionStore, watchSession } from '../services/session';
 import type { AppAdapters } from '../types/adapters';
@@ -15,7 +16,7 @@ export function useStartUp(adapters: AppAdapters): string | null | undefined {
   useEffect(() => {
     plugIn(adapters);
     void loadPreferences().then(() => setStarted(true));
-    const stops = [watchSession(), watchNetwork(), watchIncomingLinks()];
+    const stops = [watchSession(), watchNetwork(), watchIncomingLinks(), watchNotificationTaps()];
     return () => stops.forEach((stop) => stop());
   }, [adapters]);
 

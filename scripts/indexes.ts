@@ -15,7 +15,16 @@ interface Index {
 }
 
 /** Large values that no query filters on. Indexing them would cost storage, and a full board would pass the entry limit. */
-const UNINDEXED = ['exercises.board', 'outbox.draft', 'receipts.json'];
+const UNINDEXED = [
+  'exercises.board',
+  'outbox.draft',
+  'receipts.json',
+  'parcels.content',
+  'messages.text',
+  'threads.members',
+  'threads.unread',
+  'unreadTallies.threads',
+];
 
 /** Every query of `domain/queries`, by name. A query's shape does not depend on its arguments, so any will do. */
 export function allQueries(): [string, RecordQuery][] {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { bundleDevFunctions, bundleRules, inRoot } from '../../scripts/bundles';
 import { DEV_PROJECT, functionsOrigin, LOOPBACK, shiftedPorts, type Ports } from '../addresses';
 import { answers, requireFreePort, requireProgram, startService } from './processes';
+import { relayResetMail } from './resetMail';
 
 export interface BackendOptions {
   shift: number;
@@ -87,4 +88,5 @@ export async function startBackend({ shift, lanHost, dataFolder }: BackendOption
   await emulators.until(() => backendAnswers(ports));
   await emulators.until(() => answers(`http://${LOOPBACK}:${ports.auth}`));
   await hideAccountExistence(ports);
+  relayResetMail(ports);
 }
