@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { addDays } from '../../domain/time';
+import type { Binding } from '../../hooks/useForm';
+import { useT } from '../../hooks/useT';
+import { bookingWords as words } from '../../i18n/clubs';
+import { size } from '../../theme/tokens';
+import type { PlainDate } from '../../types/basics';
+import { IconButton } from '../ui/IconButton';
+import { Line } from '../ui/Stack';
+import { WhenBox } from '../ui/WhenBox';
+
+/** `value` may be half typed; `shown` is the day that the arrows step from. */
+export function DayPicker({ shown, value, onChange }: Binding<string> & { shown: PlainDate }): ReactNode {
+  const t = useT();
+  return (
+    <Line style={styles.picker}>
+      <WhenBox grow mode="date" label={t(words.date)} value={value} onChange={onChange} />
+      <Line style={styles.arrows}>
+        <IconButton icon="chevron-back" label={t(words.previousDay)} onPress={() => onChange(addDays(shown, -1))} />
+        <IconButton icon="chevron-forward" label={t(words.nextDay)} onPress={() => onChange(addDays(shown, 1))} />
+      </Line>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { maxWidth: 400, alignItems: 'flex-end' },
+  arrows: { height: size.input },
+});

@@ -1,0 +1,3 @@
+import { select } from '../select';
+
+export const feedWithToken = (token: string) => select('calendarFeeds', { where: [['token', '==', token]], limit: 1 });

@@ -1,0 +1,3 @@
+match /calendarFeeds/{userId} {
+  allow get: if isSelf(userId) && isActive();
+}
