@@ -1,6 +1,6 @@
 import { MINUTE, type Instant, type PlainDate, type Span, type Weekday, type Zone } from '../types/basics';
 import type { Session } from '../types/classes';
-import type { GridPlace } from './hourGrid';
+import { USUAL_DAY, type GridPlace } from './hourGrid';
 import {
   addDays,
   addMonths,
@@ -73,8 +73,10 @@ export function retiming(session: Session, place: GridPlace, first: PlainDate, z
 export const nowOrNext = (sessions: Session[], now: Instant): Session | undefined =>
   sessions.find(({ status, end }) => status === 'scheduled' && end > now);
 
-/** Where a new class starts until the coach says otherwise: today at the next hour, on another day in the evening. */
+/** Where a new class starts until the coach says otherwise: today at the next hour, or else in the coming evening. */
 export function proposedStart(date: PlainDate, now: Instant, zone: Zone): Instant {
-  if (date !== dateOf(now, zone)) return instantAt(date, USUAL_START, zone);
-  return now - (now % MINUTE) + (60 - (minuteOfDay(now, zone) % 60)) * MINUTE;
+  const nextHour = 60 * (Math.floor(minuteOfDay(now, zone) / 60) + 1);
+  if (date !== dateOf(now, zone) || nextHour < USUAL_DAY.from) return instantAt(date, USUAL_START, zone);
+  if (nextHour > USUAL_DAY.to) return instantAt(addDays(date, 1), USUAL_START, zone);
+  return instantAt(date, wallTimeAt(nextHour), zone);
 }

@@ -1,5 +1,5 @@
 import isEqual from 'react-fast-compare';
-import { MINUTE, type Instant, type Span, type Weekday, type Zone } from '../types/basics';
+import { MINUTE, type Instant, type PlainDate, type Span, type Weekday, type Zone } from '../types/basics';
 import { calendarDate, type ClassDraft, type NewClassAddress } from '../types/classDraft';
 import type { ClassChanges, NewClass, Session } from '../types/classes';
 import { field } from '../types/fields';
@@ -85,12 +85,12 @@ export function newClassOf(draft: ClassDraft, deviceZone: Zone, coachZone: Zone)
   return { ...content, start, repeat };
 }
 
-/** How many sessions saving a new class asks for, up to the horizon. */
-export function sessionsAskedFor(draft: ClassDraft): number {
-  if (draft.repeats === 'none') return 1;
+/** The dates that saving a new class asks for, up to the horizon. */
+export function datesAskedFor(draft: ClassDraft): PlainDate[] {
+  if (draft.repeats === 'none') return [draft.date];
   const horizon = addDays(draft.date, HORIZON_DAYS);
   const before = draft.endsBefore && draft.endsBefore < horizon ? draft.endsBefore : horizon;
-  return classDates(weekdaysOf(draft), draft.date, before).length;
+  return classDates(weekdaysOf(draft), draft.date, before);
 }
 
 /** Only what was edited, so that what another device has changed meanwhile stays. */

@@ -5,8 +5,10 @@ export const DAY_MINUTES = 24 * 60;
 const DRAG_STEP = 15;
 const TAP_STEP = 30;
 /** The hours in which courts are usually open. */
-const USUAL_DAY = { from: 8 * 60, to: 22.5 * 60 };
+export const USUAL_DAY = { from: 8 * 60, to: 22.5 * 60 };
 const PAST_IN_VIEW = 2 * 60;
+/** Minutes left in view above a block that is scrolled to. */
+export const LEAD_IN = 60;
 
 /** A place on a grid of hours. `from` and `to` are minutes after midnight. */
 export interface GridPlace {
@@ -61,9 +63,11 @@ export function draggedPlace(
 export const tappedMinute = (minute: number): number =>
   within(Math.floor(minute / TAP_STEP) * TAP_STEP, 0, DAY_MINUTES - TAP_STEP);
 
-/** The minute at the top of a grid that has just opened: a little before now, without wasting room on the night. */
-export const openingMinute = (minutesInView: number, now = 0): number =>
-  within(now - PAST_IN_VIEW, USUAL_DAY.from, USUAL_DAY.to - minutesInView);
+/** The minute at the top of a grid as it opens: a little before now, wasting no room on the night or an empty morning. */
+export function openingMinute(blocks: GridPlace[], minutesInView: number, now = 0): number {
+  const earliest = blocks.length > 0 ? Math.min(...blocks.map(({ from }) => from)) - LEAD_IN : USUAL_DAY.from;
+  return within(Math.max(earliest, now - PAST_IN_VIEW), 0, USUAL_DAY.to - minutesInView);
+}
 
 /** The block to scroll to, if the selected one is out of view, or all of them are. */
 export function blockToReveal<T extends GridPlace & { selected?: boolean }>(

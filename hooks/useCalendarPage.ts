@@ -42,6 +42,9 @@ export function useCalendarPage(usualView: CalendarView): CalendarPage {
     sessionId: params.sessionId,
     show: (changes) => tab.setParams(changes),
     turn: (direction) => tab.setParams({ date: turnedDate(view, date, direction, today) }),
-    openClass: (sessionId) => (wide ? tab.setParams({ sessionId }) : navigation.navigate('ClassDetail', { sessionId })),
+    openClass: (sessionId) => {
+      tab.setParams({ sessionId: wide ? sessionId : undefined });
+      if (!wide) navigation.navigate('ClassDetail', { sessionId });
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useMe } from '../context/account';
 import { toast } from '../context/feedback';
-import { changesBetween, draftOf, newClassOf, sessionsAskedFor } from '../domain/classDraft';
+import { changesBetween, datesAskedFor, draftOf, newClassOf } from '../domain/classDraft';
 import { classWords } from '../i18n/classDetail';
 import { editorWords } from '../i18n/classEditor';
 import { call } from '../services/call';
@@ -26,12 +26,13 @@ export function useNewClassForm(
     initialValues,
     schema: classDraftSchema,
     onSubmit: async (draft) => {
+      const dates = datesAskedFor(draft);
       const { sessionId, count } = await skippingClashes(
         (skipClashes) => call('createClass', { ...newClassOf(draft, zone, me.zone), skipClashes }),
-        (clashes) => clashes.length < sessionsAskedFor(draft),
+        (clashes) => clashes.length < dates.length,
       );
       toast(t(editorWords.created, { count }));
-      return { sessionId, date: draft.date };
+      return { sessionId, date: dates[0] ?? draft.date };
     },
     onSaved,
   });

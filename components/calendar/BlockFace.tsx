@@ -23,7 +23,7 @@ export function BlockFace({ block, height, dense }: BlockFaceProps): ReactNode {
   const { title, flag, look, selected, colour = palette.muted } = block;
   const lines = Math.floor((height - space.s) / LINE_HEIGHT[dense ? 'dense' : 'roomy']);
   const spare = lines - (flag ? 2 : 1);
-  const detail = spare > 0 && (dense ? (block.shortDetail ?? block.detail) : block.detail);
+  const detail = spare > 0 && !look && (dense ? (block.shortDetail ?? block.detail) : block.detail);
   const fill = { borderLeftColor: colour, backgroundColor: tint(colour, palette.isDark ? 0.22 : 0.3) };
 
   return (
@@ -50,7 +50,11 @@ export function BlockFace({ block, height, dense }: BlockFaceProps): ReactNode {
           {...TEXT}
           tone={look ? flag.tone : 'onSignal'}
           numberOfLines={1}
-          style={[dense && styles.denseFlag, !look && [styles.pill, { backgroundColor: palette[flag.tone] }]]}
+          style={[
+            styles.flag,
+            dense && styles.denseFlag,
+            !look && [styles.pill, { backgroundColor: palette[flag.tone] }],
+          ]}
         >
           {flag.label}
         </Txt>
@@ -74,6 +78,7 @@ const useStyles = themed((palette) => ({
   selected: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: palette.accent, outlineOffset: -1 },
   title: { fontSize: 13, fontWeight: '700' },
   denseText: { fontSize: 10, lineHeight: LINE_HEIGHT.dense, letterSpacing: -0.2 },
-  denseFlag: { fontSize: 9, lineHeight: LINE_HEIGHT.dense, letterSpacing: -0.4 },
+  flag: { flexShrink: 0 },
+  denseFlag: { marginRight: -2, fontSize: 9, lineHeight: LINE_HEIGHT.dense, letterSpacing: -0.6 },
   pill: { alignSelf: 'flex-start', paddingHorizontal: 2, borderRadius: space.xs, fontWeight: '600' },
 }));

@@ -6,6 +6,7 @@ import type { CalendarPage } from '../../hooks/useCalendarPage';
 import { useFormat } from '../../hooks/useFormat';
 import { corner } from '../../theme/tokens';
 import type { Instant, PlainDate } from '../../types/basics';
+import { dotted } from '../../utils/labels';
 import { Line } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
@@ -53,7 +54,7 @@ export function DaysView({ page, entries, onPressEmpty }: DaysViewProps): ReactN
       blocks={entries.map((entry) => ({
         ...entry,
         ...placeOnDays(entry, first, zone),
-        detail: isOneDay ? entry.summary : entry.detail,
+        detail: isOneDay ? dotted(format.timeRange(entry), entry.summary) : entry.detail,
         spokenLabel: spokenEntry(entry, format),
       }))}
       onPressEmpty={onPressEmpty && ((column, minute) => onPressEmpty(instantOnDays(first, column, minute, zone)))}

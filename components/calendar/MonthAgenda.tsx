@@ -52,7 +52,7 @@ export function MonthAgenda({ page, entries }: MonthProps): ReactNode {
   const renderEntry = (entry: CalendarEntry): ReactNode => (
     <Row
       key={entry.id}
-      leading={<Dot colour={(!entry.look && entry.colour) || palette.border} />}
+      leading={<Dot colour={entry.look ? palette.border : (entry.colour ?? palette.muted)} />}
       title={entry.title}
       subtitle={dotted(format.timeRange(entry), entry.summary)}
       struck={entry.look === 'struck'}
@@ -81,7 +81,7 @@ export function MonthAgenda({ page, entries }: MonthProps): ReactNode {
 const styles = StyleSheet.create({
   toEdges: { marginHorizontal: -space.l },
   content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: FLOATING_CLEARANCE },
-  day: { minHeight: size.target, alignItems: 'center', gap: 3, borderRadius: corner.s },
+  day: { minHeight: size.button, alignItems: 'center', gap: 2, borderRadius: corner.s },
   dots: { flexDirection: 'row', gap: 2 },
   dot: { width: 7, height: 7, borderRadius: corner.pill },
   hollow: { borderWidth: 1.5 },

@@ -68,14 +68,19 @@ function WallDay({ page, day: { date, entries, spokenLabel } }: { page: Calendar
 }
 
 const useStyles = themed((palette) => ({
-  cell: { borderTopWidth: 1, borderTopColor: palette.isDark ? palette.inset : palette.border },
+  cell: {
+    marginRight: -1,
+    marginBottom: -1,
+    borderWidth: 1,
+    borderColor: palette.isDark ? palette.card : palette.border,
+  },
   number: {
     height: NUMBER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingRight: space.s,
+    paddingHorizontal: space.xs,
   },
-  lines: { flex: 1, marginTop: NUMBER_HEIGHT, marginRight: space.xs, pointerEvents: 'box-none' },
+  lines: { flex: 1, marginTop: NUMBER_HEIGHT, marginHorizontal: space.xs, pointerEvents: 'box-none' },
   line: { height: LINE_HEIGHT, paddingBottom: 2 },
 }));

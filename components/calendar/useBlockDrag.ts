@@ -47,6 +47,9 @@ export function useBlockDrag(columnCount: number, columnWidth: number): BlockDra
     return draggedPlace(block, grip, by, columnCount);
   }
 
+  const isAwayFromHold = ({ nativeEvent }: GestureResponderEvent): boolean =>
+    held.current !== undefined && distanceBetween(held.current, nativeEvent) > SLOP;
+
   function follow({ nativeEvent }: GestureResponderEvent): void {
     if (!held.current) return;
     const place = placeAt(held.current, nativeEvent);
@@ -81,8 +84,12 @@ export function useBlockDrag(columnCount: number, columnWidth: number): BlockDra
       },
     },
     handlers: {
-      onMoveShouldSetResponderCapture: ({ nativeEvent }) =>
-        held.current !== undefined && distanceBetween(held.current, nativeEvent) > SLOP,
+      // A browser's context menu swallows the release that would have ended the last hold.
+      onStartShouldSetResponderCapture: (event) => {
+        if (isAwayFromHold(event)) letGo();
+        return false;
+      },
+      onMoveShouldSetResponderCapture: isAwayFromHold,
       onResponderMove: follow,
       onResponderRelease: drop,
       onResponderTerminationRequest: () => false,

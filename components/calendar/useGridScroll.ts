@@ -1,10 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type LayoutRectangle, type ScrollView, type ScrollViewProps } from 'react-native';
-import { blockToReveal, openingMinute } from '../../domain/hourGrid';
+import { blockToReveal, LEAD_IN, openingMinute } from '../../domain/hourGrid';
 import { MINUTE_HEIGHT, type GridBlock, type GridColumn } from './gridModel';
 
-/** Minutes left in view above a block that is scrolled to. */
-const LEAD_IN = 60;
 /** About what headers and tabs take of the window, until the grid has been measured. */
 const CHROME_HEIGHT = 300;
 
@@ -19,6 +17,8 @@ export function useGridScroll(columns: GridColumn[], blocks: GridBlock[]): GridS
   const top = useRef(0);
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<LayoutRectangle>();
+  const [hasHadBlocks, setHasHadBlocks] = useState(blocks.length > 0);
+  if (blocks.length > 0 && !hasHadBlocks) setHasHadBlocks(true);
   const minutesInView = (measured?.height ?? window.height - CHROME_HEIGHT) / MINUTE_HEIGHT;
 
   function scrollTo(minute: number): void {
@@ -26,7 +26,9 @@ export function useGridScroll(columns: GridColumn[], blocks: GridBlock[]): GridS
     ref.current?.scrollTo({ y: top.current * MINUTE_HEIGHT, animated: false });
   }
 
-  const open = useEffectEvent(() => scrollTo(openingMinute(minutesInView, columns.find(({ now }) => now)?.now)));
+  const open = useEffectEvent(() =>
+    scrollTo(openingMinute(blocks, minutesInView, columns.find(({ now }) => now)?.now)),
+  );
   const reveal = useEffectEvent(() => {
     const block = blockToReveal(blocks, { from: top.current, to: top.current + minutesInView });
     if (block) scrollTo(block.from - LEAD_IN);
@@ -34,7 +36,7 @@ export function useGridScroll(columns: GridColumn[], blocks: GridBlock[]): GridS
 
   const isMeasured = measured !== undefined;
   const subject = [columns[0]?.key, columns.length, blocks.length > 0, blocks.find((one) => one.selected)?.id].join();
-  useLayoutEffect(() => open(), [isMeasured]);
+  useLayoutEffect(() => open(), [isMeasured, hasHadBlocks]);
   useLayoutEffect(() => reveal(), [measured, subject]);
 
   return {
