@@ -88,10 +88,9 @@ export function BoardEditor({ title, finish, onBack, children, ...binding }: Boa
         )}
         <Line gap="xs">
           <StepStrip count={playback.stepCount} current={stepIndex} onPick={playback.restAt} />
-          <IconButton kind="bare" icon="add-circle" tone="accent" label={t(words.addStep)} onPress={addStep} />
+          <IconButton icon="add" tone="accent" label={t(words.addStep)} onPress={addStep} />
           <View style={styles.filling} />
           <IconButton
-            kind="bare"
             icon={arranging ? 'close' : 'layers-outline'}
             label={t(arranging ? words.closeSteps : words.arrangeSteps)}
             onPress={() => setArranging(!arranging)}

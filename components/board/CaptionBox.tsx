@@ -6,6 +6,7 @@ import { useT } from '../../hooks/useT';
 import { boardWords } from '../../i18n/board';
 import { size, space } from '../../theme/tokens';
 import { BOARD_LIMITS } from '../../types/library';
+import { Icon } from '../ui/Icon';
 import { useInputStyles } from '../ui/Labelled';
 import { Txt } from '../ui/Txt';
 
@@ -34,10 +35,11 @@ export function CaptionBox({ editing: { step, playback, editStep } }: { editing:
       {focused && step.caption.length >= COUNTED_FROM && (
         <Txt kind="caption">{`${step.caption.length}/${BOARD_LIMITS.caption}`}</Txt>
       )}
+      {!focused && <Icon name="pencil-outline" size={16} tone="muted" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: size.target, marginHorizontal: -6, paddingHorizontal: space.m },
+  box: { minHeight: size.target, marginHorizontal: -6, paddingHorizontal: space.s, borderColor: 'transparent' },
 });

@@ -16,7 +16,7 @@ const GLASS = `M${LEFT} ${sideGlass}V${FAR}H${RIGHT}V${sideGlass}M${LEFT} ${leng
 const MESH = [LEFT, RIGHT]
   .map((x) => `M${x} ${sideGlass}V${net - DOOR}M${x} ${length - sideGlass}V${net + DOOR}`)
   .join('');
-const NET = `M${LEFT - WALL} ${net}H${RIGHT + WALL}`;
+const NET = `M${-WALL} ${net}H${width + WALL}`;
 
 interface LayerProps {
   projection: Projection;

@@ -1,6 +1,6 @@
 import type { BoardStep, Point } from '../../types/library';
 import { heading, nearest, onCourt, shifted } from './court';
-import { along, firstMetres, lastOf, lengthOf } from './curves';
+import { along, firstMetres, lastOf, lengthOf, spacedAlong } from './curves';
 import { carriedBy, withGrip, type Grip } from './grips';
 import { trailsOf } from './trails';
 
@@ -42,19 +42,27 @@ export function linesMovedBy(step: BoardStep, grip: Grip): Point[][] {
 }
 
 const SHORTEST_TO_CARRY_NUMBER = 3.5;
-const NUMBER_GAP = 0.6;
+const NUMBER_GAP = 0.55;
 const SHARES_FOR_NUMBER = [0.36, 0.64, 0.24, 0.76];
 
-/** Where each line's number goes: on a long line or beside a short one, clear of the items and the other numbers. */
+/** On a long line or beside a short one, best first. */
+function placesForNumber(line: Point[]): Point[] {
+  if (lengthOf(line) >= SHORTEST_TO_CARRY_NUMBER) return SHARES_FOR_NUMBER.map((share) => along(line, share));
+  const { x, y } = heading(along(line, 0), lastOf(line));
+  return [1, -1, 1.7, -1.7].map((side) => onCourt(shifted(along(line, 0.65), { x: y, y: -x }, side * NUMBER_GAP)));
+}
+
+/** Where each line's number goes: clear of the items and the other numbers, and of the other lines if it can be. */
 export function numberPlaces(lines: Point[][], items: Point[]): Point[] {
   const taken = [...items];
-  return lines.map((line) => {
-    const { x, y } = heading(along(line, 0), lastOf(line));
-    const places =
-      lengthOf(line) >= SHORTEST_TO_CARRY_NUMBER
-        ? SHARES_FOR_NUMBER.map((share) => along(line, share))
-        : [1, -1, 1.6, -1.6].map((side) => onCourt(shifted(along(line, 0.65), { x: y, y: -x }, side * NUMBER_GAP)));
-    const place = places.find((point) => !nearest(taken, point, 1.5 * NUMBER_GAP)) ?? lastOf(places);
+  const dotted = lines.map((line) => spacedAlong(line, NUMBER_GAP));
+  return lines.map((line, index) => {
+    const places = placesForNumber(line);
+    const free = places.filter((point) => !nearest(taken, point, 1.6 * NUMBER_GAP));
+    const offLines = free.find((point) =>
+      dotted.every((dots, at) => at === index || !nearest(dots, point, NUMBER_GAP)),
+    );
+    const place = offLines ?? free[0] ?? lastOf(places);
     taken.push(place);
     return place;
   });

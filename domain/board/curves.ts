@@ -81,6 +81,12 @@ export function along(line: Point[], share: number): Point {
   return lastOf(share >= 1 ? line : firstMetres(line, lengthOf(line) * share));
 }
 
+/** Points at most `spacing` metres apart, from just after a line's start to its end. */
+export function spacedAlong(line: Point[], spacing: number): Point[] {
+  const count = Math.ceil(lengthOf(line) / spacing);
+  return Array.from({ length: count }, (_, index) => along(line, (index + 1) / count));
+}
+
 /** The few points that keep a hand-drawn stroke's shape and corners, without its start. */
 export function keyPoints(stroke: Point[], tolerance = WOBBLE): Point[] {
   const points = simplify(stroke, tolerance, true).slice(1);

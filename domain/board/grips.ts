@@ -1,6 +1,6 @@
 import { BOARD_LIMITS, type BoardStep, type Point } from '../../types/library';
 import { between, distance, nearest, onCourt } from './court';
-import { along, lastOf, lengthOf } from './curves';
+import { lastOf, spacedAlong } from './curves';
 import { againstWall, snapped, snappedEnd } from './magnet';
 import { itemsAtEnd, trailsOf } from './trails';
 
@@ -64,10 +64,9 @@ export const gripOn = (step: BoardStep, { itemId, pathIndex }: Target): Grip | u
 
 /** What a tap selects. Close to its middle, an item wins over the paths that leave it. */
 export function targetAt(step: BoardStep, point: Point, reach: number): Target | undefined {
-  const onPaths = trailsOf(step).flatMap(({ itemId, index, line }) => {
-    const count = Math.ceil(lengthOf(line) / TAP_SPACING);
-    return Array.from({ length: count }, (_, at) => ({ ...along(line, (at + 1) / count), itemId, pathIndex: index }));
-  });
+  const onPaths = trailsOf(step).flatMap(({ itemId, index, line }) =>
+    spacedAlong(line, TAP_SPACING).map((place) => ({ ...place, itemId, pathIndex: index })),
+  );
   const items = itemGrips(step);
   const found = nearest(items, point, 0.7 * reach) ?? nearest<Grip>([...items, ...onPaths], point, reach);
   return found && { itemId: found.itemId, pathIndex: found.pathIndex };

@@ -10,7 +10,7 @@ export const boardToText = (board: Board): string =>
     key === 'points' ? (value as Point[]).map(({ x, y }): Pair => [x, y]) : value,
   );
 
-const isPlace = (point: Point): boolean => Number.isFinite(point.x + point.y) && wallGap(point) >= 0;
+const isPlace = (point: Point): boolean => [point.x, point.y].every(Number.isFinite) && wallGap(point) >= 0;
 
 const isPath = ({ points, order }: BoardPath): boolean =>
   points.length > 0 && points.every(isPlace) && Number.isInteger(order);
