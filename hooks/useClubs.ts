@@ -8,6 +8,7 @@ import { sortedByName } from '../domain/text';
 import { memberWords } from '../i18n/clubs';
 import type { Span } from '../types/basics';
 import type { Club, ClubMember, CourtBooking } from '../types/clubs';
+import type { Failure } from './useAction';
 import { useAnswer, useCall } from './useCall';
 import { mapLive, useLiveList, useLiveRecord, type Live } from './useLive';
 import { useT } from './useT';
@@ -26,18 +27,17 @@ export function useCoachedClubs(): Live<Club[]> {
 
 /** Null for anyone but a member. */
 export function useClub(clubId: string): Live<Club | null> {
-  const memberships = useMemberships();
-  const isMember = Boolean(memberships.data?.some((one) => one.clubId === clubId && one.status === 'member'));
-  const club = useLiveRecord('clubs', isMember ? clubId : null, { persist: true });
+  const isMember = useMemberships().data?.some((one) => one.clubId === clubId && one.status === 'member');
+  const club = useLiveRecord('clubs', clubId, { persist: true });
 
-  // Firestore ends the listener of someone who leaves, so coming back needs a new one.
-  const isBack = isMember && club.data === null;
+  // Firestore ends a listener that it refuses, so someone who is approved afterwards needs a new one.
+  const wasRefused = isMember && club.data === null;
   const listenAgain = useEffectEvent(club.retry);
   useEffect(() => {
-    if (isBack) listenAgain();
-  }, [isBack]);
+    if (wasRefused) listenAgain();
+  }, [wasRefused]);
 
-  return isMember ? club : mapLive(memberships, () => null);
+  return club;
 }
 
 /** Null for anyone but its owner. */
@@ -52,8 +52,11 @@ export const useClubRequests = (clubId: string): Live<ClubMember[]> =>
 export const useClubPlayers = (clubId: string): Live<ClubMember[]> =>
   mapLive(useLiveList(clubPlayers(clubId)), sortedByName);
 
-/** Colleagues' classes cannot be listened to, so this is fetched again whenever the screen or the app comes back. */
-export function useCourtBookings(clubId: string, span: Span | null): Live<CourtBooking[]> {
+/**
+ * Colleagues' classes cannot be listened to, so this is fetched again whenever the screen or the app comes back,
+ * and after a save has failed on a clash.
+ */
+export function useCourtBookings(clubId: string, span: Span | null, failure?: Failure): Live<CourtBooking[]> {
   const navigation = useNavigation();
   const bookings = useAnswer('courtBookings', span && { clubId, ...span });
   const refresh = useEffectEvent(() => span && bookings.retry());
@@ -66,6 +69,11 @@ export function useCourtBookings(clubId: string, span: Span | null): Live<CourtB
       appState.remove();
     };
   }, [navigation]);
+
+  const hasClashed = failure?.refusal.code === 'clash';
+  useEffect(() => {
+    if (hasClashed) refresh();
+  }, [hasClashed]);
 
   return bookings;
 }

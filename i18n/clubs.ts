@@ -12,7 +12,7 @@ export const clubWords = phrases({
   playerEmptyBody: {
     en: 'Ask your club for its QR code or link.',
     es: 'Pide a tu club su código QR o su enlace.',
-    pt: 'Pede ao teu clube o código QR ou a ligação.',
+    pt: 'Pede ao teu clube o código QR ou o link.',
   },
   create: { en: 'Create a club', es: 'Crear un club', pt: 'Criar um clube' },
   join: { en: 'Join a club', es: 'Unirse a un club', pt: 'Entrar num clube' },
@@ -59,7 +59,7 @@ export const clubWords = phrases({
   handOverBody: {
     en: 'You stay as a coach, and only they can hand it back. The current invite link stops working.',
     es: 'Tú sigues como entrenador y solo esa persona podrá devolvértelo. El enlace de invitación actual deja de funcionar.',
-    pt: 'Continuas como treinador e só essa pessoa o pode devolver. A ligação de convite atual deixa de funcionar.',
+    pt: 'Continuas como treinador e só essa pessoa o pode devolver. O link de convite atual deixa de funcionar.',
   },
   coachesHint: {
     en: 'Choose a coach to remove them or to hand them the club.',
@@ -113,7 +113,7 @@ export const memberWords = phrases({
   inviteHint: {
     en: 'Coaches and players use the same link. You approve each of them.',
     es: 'Entrenadores y jugadores usan el mismo enlace. Tú apruebas a cada uno.',
-    pt: 'Treinadores e jogadores usam a mesma ligação. És tu que aprovas cada um.',
+    pt: 'Treinadores e jogadores usam o mesmo link. És tu que aprovas cada um.',
   },
   runBy: { en: 'Run by {{name}}', es: 'Lo lleva {{name}}', pt: 'Gerido por {{name}}' },
   ask: { en: 'Ask to join', es: 'Solicitar unirme', pt: 'Pedir para entrar' },
@@ -139,6 +139,11 @@ export const memberWords = phrases({
 export const bookingWords = phrases({
   grid: { en: 'Court grid', es: 'Cuadro de pistas', pt: 'Mapa de campos' },
   book: { en: 'New class at this club', es: 'Nueva clase en este club', pt: 'Nova aula neste clube' },
+  gridHint: {
+    en: 'Tap a free time to start a class there.',
+    es: 'Toca un hueco libre para crear una clase.',
+    pt: 'Toca numa hora livre para criar uma aula.',
+  },
   previousDay: { en: 'Previous day', es: 'Día anterior', pt: 'Dia anterior' },
   nextDay: { en: 'Next day', es: 'Día siguiente', pt: 'Dia seguinte' },
   date: { en: 'Date', es: 'Fecha', pt: 'Data' },

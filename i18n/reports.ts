@@ -19,10 +19,10 @@ export const reportWords = phrases({
     pt: { one: '1 cancelada', other: '{{count}} canceladas' },
   },
   percent: { en: '{{percent}}%', es: '{{percent}} %', pt: '{{percent}}%' },
-  seatsFilled: { en: 'Seats filled', es: 'Plazas ocupadas', pt: 'Lugares ocupados' },
+  seatsFilled: { en: 'Seats filled', es: 'Ocupación', pt: 'Ocupação' },
   partOf: { en: '{{part}} of {{whole}}', es: '{{part}} de {{whole}}', pt: '{{part}} de {{whole}}' },
   nothingMarked: { en: 'Nobody marked yet', es: 'Aún sin pasar lista', pt: 'Ainda sem marcações' },
-  money: { en: 'Money recorded', es: 'Dinero registrado', pt: 'Dinheiro registado' },
+  money: { en: 'Money recorded', es: 'Cobrado', pt: 'Recebido' },
   paymentCount: {
     en: { one: '1 payment', other: '{{count}} payments' },
     es: { one: '1 pago', other: '{{count}} pagos' },

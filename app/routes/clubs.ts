@@ -1,5 +1,5 @@
 import { ClosuresMenuRow } from '../../components/closures/ClosuresMenuRow';
-import { ClubsMenuRow } from '../../components/clubs/ClubsMenuRow';
+import { ClubsMenuRow, CourtGridMenuRows } from '../../components/clubs/ClubsMenuRows';
 import { closureWords } from '../../i18n/closures';
 import { bookingWords, clubWords, memberWords } from '../../i18n/clubs';
 import { CloseDatesScreen } from '../coach/CloseDatesScreen';
@@ -48,6 +48,7 @@ export const clubsArea: Area<ClubsParams> = {
   },
   menu: [
     { group: 'academy', row: () => ClubsMenuRow },
+    { group: 'academy', role: 'coach', row: () => CourtGridMenuRows },
     { group: 'schedule', role: 'coach', row: () => ClosuresMenuRow },
   ],
 };

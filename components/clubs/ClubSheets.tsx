@@ -7,11 +7,11 @@ import { common } from '../../i18n/common';
 import { CLUB_LIMITS, type Club } from '../../types/clubs';
 import { JoinLinkPanel } from '../roster/JoinLinkPanel';
 import { FormSheet } from '../ui/Forms';
+import { Note } from '../ui/Note';
 import { RowPanel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
 import { StepperRow } from '../ui/Stepper';
 import { TextBox } from '../ui/TextBox';
-import { Txt } from '../ui/Txt';
 
 interface ClubSheetProps {
   club: Club;
@@ -49,8 +49,8 @@ export function ClubInviteSheet({ club, onClose }: ClubSheetProps): ReactNode {
   const t = useT();
   return (
     <Sheet title={t(clubWords.inviteTo, { name: club.name })} onClose={onClose}>
-      <Txt kind="secondary">{t(memberWords.inviteHint)}</Txt>
       <JoinLinkPanel clubId={club.id} />
+      <Note text={t(memberWords.inviteHint)} />
     </Sheet>
   );
 }

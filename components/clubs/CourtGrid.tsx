@@ -76,6 +76,7 @@ export function CourtGrid({
 
   return (
     <>
+      <Txt kind="caption">{t(bookingWords.gridHint)}</Txt>
       {pages.length > 1 && (
         <ChipStrip>
           {pages.map((shown, index) => (

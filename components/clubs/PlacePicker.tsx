@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { courtIn, openCourts } from '../../domain/clubs';
 import { dateOf, daySpan, overlaps } from '../../domain/time';
+import type { Failure } from '../../hooks/useAction';
 import { useCoachedClubs, useCourtBookings } from '../../hooks/useClubs';
 import type { Binding } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -20,6 +21,8 @@ interface Slot {
   span: Span;
   /** The class being edited, which is not in its own way. */
   sessionId?: string;
+  /** Why the form could not be saved. After a clash, the free courts are checked again. */
+  failure?: Failure;
 }
 
 /** The whole day, so that trying another hour asks nothing more. Null while the date is half typed. */
@@ -29,11 +32,17 @@ function dayAround({ start, end }: Span, zone: Zone): Span | null {
   return { start: day.start, end: Math.max(day.end, end) };
 }
 
-function CourtPicker({ club, span, sessionId, ...field }: Slot & Binding<string | null> & { club: Club }): ReactNode {
+function CourtPicker({
+  club,
+  span,
+  sessionId,
+  failure,
+  ...field
+}: Slot & Binding<string | null> & { club: Club }): ReactNode {
   const t = useT();
   const format = useFormat();
   const palette = usePalette();
-  const bookings = useCourtBookings(club.id, dayAround(span, format.zone));
+  const bookings = useCourtBookings(club.id, dayAround(span, format.zone), failure);
   const inTheWay = (courtId: string | null): CourtBooking | undefined =>
     bookings.data?.find(
       (one) => one.courtId === courtId && overlaps(one, span) && (!one.own || one.own.id !== sessionId),
@@ -69,7 +78,7 @@ function CourtPicker({ club, span, sessionId, ...field }: Slot & Binding<string 
 }
 
 /** A form field for club and court, showing which courts are free. Nothing for a coach with no club. */
-export function PlacePicker({ value, onChange, span, sessionId }: Slot & Binding<PlaceChoice>): ReactNode {
+export function PlacePicker({ value, onChange, span, sessionId, failure }: Slot & Binding<PlaceChoice>): ReactNode {
   const t = useT();
   const clubs = useCoachedClubs().data;
   if (!clubs || (clubs.length === 0 && !value)) return null;
@@ -90,7 +99,7 @@ export function PlacePicker({ value, onChange, span, sessionId }: Slot & Binding
       />
       {value && club && club.courts.length > 0 && (
         <CourtPicker
-          {...{ club, span, sessionId }}
+          {...{ club, span, sessionId, failure }}
           value={value.courtId}
           onChange={(courtId) => onChange({ clubId: club.id, courtId })}
         />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useT } from '../../hooks/useT';
 import { attendanceWords } from '../../i18n/attendance';
-import { corner, space } from '../../theme/tokens';
+import { corner } from '../../theme/tokens';
 import { ATTENDANCE } from '../../types/classes';
 import type { MonthFigures } from '../../types/reports';
 import { MARK_LOOKS } from '../attendance/markLooks';
@@ -26,7 +26,7 @@ export function MarkShares({ marks }: Pick<MonthFigures, 'marks'>): ReactNode {
           <View key={status} style={{ flex: marks[status], backgroundColor: colour }} />
         ))}
       </View>
-      <Line wrap gap="xs" style={styles.legend}>
+      <Line wrap gap="m">
         {shares.map(({ status, colour }) => (
           <Line key={status} gap="xs">
             <Dot colour={colour} />
@@ -42,5 +42,4 @@ export function MarkShares({ marks }: Pick<MonthFigures, 'marks'>): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 2, borderRadius: corner.pill, overflow: 'hidden' },
-  legend: { columnGap: space.m },
 });

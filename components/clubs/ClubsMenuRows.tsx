@@ -4,7 +4,7 @@ import { useMe } from '../../context/account';
 import { requestsFor } from '../../domain/clubs';
 import { useCoachedClubs, useMemberships } from '../../hooks/useClubs';
 import { useT } from '../../hooks/useT';
-import { clubWords } from '../../i18n/clubs';
+import { bookingWords, clubWords } from '../../i18n/clubs';
 import { Count } from '../ui/Badge';
 import { Row } from '../ui/Row';
 
@@ -23,4 +23,20 @@ export function ClubsMenuRow(): ReactNode {
       onPress={() => navigation.navigate('Clubs')}
     />
   );
+}
+
+/** A short way to the grid of each club whose courts the coach shares. */
+export function CourtGridMenuRows(): ReactNode {
+  const t = useT();
+  const navigation = useNavigation();
+  const shared = useCoachedClubs().data?.filter(({ coaches, courts }) => coaches.length > 1 && courts.length > 0);
+  return shared?.map(({ id, name }) => (
+    <Row
+      key={id}
+      icon="grid-outline"
+      title={t(bookingWords.grid)}
+      value={shared.length > 1 ? name : undefined}
+      onPress={() => navigation.navigate('CourtGrid', { clubId: id })}
+    />
+  ));
 }
