@@ -1,4 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { CALENDAR_VIEWS, periodOf, turnedDate, type CalendarView, type Period } from '../domain/calendar';
 import { dateOf } from '../domain/time';
 import type { Instant, PlainDate } from '../types/basics';
@@ -7,6 +8,8 @@ import { useFormat } from './useFormat';
 import { useNow } from './useNow';
 import { useParams } from './useParams';
 import { useWide } from './useWide';
+
+const ROOMY_BESIDE_CLASS = 1200;
 
 export interface CalendarPage {
   view: CalendarView;
@@ -17,6 +20,8 @@ export interface CalendarPage {
   today: PlainDate;
   /** The class that stands out, and that a computer shows beside the calendar. */
   sessionId?: string;
+  /** Whether there is room for a computer's layout, which a small window lacks while a class is open. */
+  roomy: boolean;
   show(changes: { view?: CalendarView; date?: PlainDate; sessionId?: string }): void;
   turn(direction: 1 | -1): void;
   openClass(sessionId: string): void;
@@ -28,6 +33,7 @@ export function useCalendarPage(usualView: CalendarView): CalendarPage {
   const tab = useNavigation<NavigationProp<ReactNavigation.TabParamList, 'Calendar'>>();
   const params = useParams<'Calendar'>();
   const wide = useWide();
+  const { width } = useWindowDimensions();
   const { zone, firstWeekday } = useFormat();
   const now = useNow();
   const today = dateOf(now, zone);
@@ -40,6 +46,7 @@ export function useCalendarPage(usualView: CalendarView): CalendarPage {
     now,
     today,
     sessionId: params.sessionId,
+    roomy: wide && (!params.sessionId || width >= ROOMY_BESIDE_CLASS),
     show: (changes) => tab.setParams(changes),
     turn: (direction) => tab.setParams({ date: turnedDate(view, date, direction, today) }),
     openClass: (sessionId) => {

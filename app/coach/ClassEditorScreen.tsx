@@ -11,6 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLiveRecord } from '../../hooks/useLive';
 import { useParams } from '../../hooks/useParams';
 import { useT } from '../../hooks/useT';
+import { useNowOrNextClass } from '../../hooks/useUpcomingClasses';
 import { calendarWords } from '../../i18n/calendar';
 import { editorWords } from '../../i18n/classEditor';
 import { classRefusals } from '../../i18n/classRefusals';
@@ -22,9 +23,11 @@ export function NewClassScreen(): ReactNode {
   const navigation = useNavigation();
   const params = useParams<'NewClass'>();
   const [openedAt] = useState(currentTime);
+  // Most coaches teach at one club. It is fixed as the editor opens, since a later change would count as an edit.
+  const [clubId] = useState(useNowOrNextClass(openedAt)?.place?.clubId);
 
   // The calendar turns to the new class. Any other screen that opened the editor is left as it was.
-  const form = useNewClassForm(draftFromAddress(params, openedAt, zone), (first) => {
+  const form = useNewClassForm(draftFromAddress({ clubId, ...params }, openedAt, zone), (first) => {
     const opener = navigation.getState()?.routes.at(-2);
     const isCalendar = opener?.name === 'Tabs' && (getFocusedRouteNameFromRoute(opener) ?? 'Calendar') === 'Calendar';
     if (isCalendar) navigation.navigate('Tabs', { screen: 'Calendar', params: first, merge: true }, { pop: true });

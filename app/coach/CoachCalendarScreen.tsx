@@ -14,13 +14,11 @@ import { useCalendarPage } from '../../hooks/useCalendarPage';
 import { useFormat } from '../../hooks/useFormat';
 import { useT } from '../../hooks/useT';
 import { useHasNoClasses, useNowOrNextClass } from '../../hooks/useUpcomingClasses';
-import { useWide } from '../../hooks/useWide';
 import { calendarWords } from '../../i18n/calendar';
 import type { Instant } from '../../types/basics';
 
 export function CoachCalendarScreen(): ReactNode {
   const t = useT();
-  const wide = useWide();
   const { zone } = useFormat();
   const navigation = useNavigation();
   const page = useCalendarPage('week');
@@ -36,7 +34,7 @@ export function CoachCalendarScreen(): ReactNode {
   } as const;
   const actions = (
     <>
-      {wide && !isBlank && <Button kind="lime" small {...create} />}
+      {page.roomy && !isBlank && <Button kind="lime" small {...create} />}
       <RequestsButton />
     </>
   );
@@ -56,7 +54,7 @@ export function CoachCalendarScreen(): ReactNode {
             banner={next && <NowOrNextCard session={next} now={page.now} onOpen={page.openClass} />}
             onPressEmpty={createAt}
           />
-          {!wide && <IconButton kind="floating" {...create} />}
+          {!page.roomy && <IconButton kind="floating" {...create} />}
         </>
       )}
     </CalendarFrame>

@@ -69,8 +69,16 @@ export function BlockFace({ block, height, dense }: BlockFaceProps): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  face: { flex: 1, overflow: 'hidden', borderRadius: space.s, paddingHorizontal: 6, paddingVertical: 3 },
-  denseFace: { borderRadius: 6, paddingHorizontal: 2 },
+  face: {
+    flex: 1,
+    alignItems: 'flex-start',
+    overflow: 'hidden',
+    borderRadius: space.s,
+    paddingLeft: 6,
+    paddingRight: space.xs,
+    paddingVertical: 3,
+  },
+  denseFace: { borderRadius: 6, paddingLeft: 2, paddingRight: 0 },
   oneLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: 0, borderRadius: 6 },
   solid: { borderLeftWidth: 3 },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.warning, backgroundColor: palette.background },
@@ -79,6 +87,6 @@ const useStyles = themed((palette) => ({
   title: { fontSize: 13, fontWeight: '700' },
   denseText: { fontSize: 10, lineHeight: LINE_HEIGHT.dense, letterSpacing: -0.2 },
   flag: { flexShrink: 0 },
-  denseFlag: { marginRight: -2, fontSize: 9, lineHeight: LINE_HEIGHT.dense, letterSpacing: -0.6 },
-  pill: { alignSelf: 'flex-start', paddingHorizontal: 2, borderRadius: space.xs, fontWeight: '600' },
+  denseFlag: { fontSize: 9, lineHeight: LINE_HEIGHT.dense, letterSpacing: -0.6 },
+  pill: { paddingHorizontal: 2, borderRadius: space.xs, fontWeight: '600' },
 }));

@@ -3,7 +3,6 @@ import { isInPeriod } from '../../domain/calendar';
 import type { CalendarPage } from '../../hooks/useCalendarPage';
 import { useFormat } from '../../hooks/useFormat';
 import { useT } from '../../hooks/useT';
-import { useWide } from '../../hooks/useWide';
 import { calendarWords, inThisPeriod } from '../../i18n/calendar';
 import { dotted } from '../../utils/labels';
 import { ClassDetail } from '../classes/ClassDetail';
@@ -24,11 +23,13 @@ interface CalendarFrameProps {
 export function CalendarFrame({ page, entries, actions, children }: CalendarFrameProps): ReactNode {
   const t = useT();
   const format = useFormat();
-  const wide = useWide();
   const { view, period, today, sessionId } = page;
   const classes = entries && t(calendarWords.classes, { count: classCount(entries) });
+  const year = page.date.slice(0, 4);
   const subtitle =
-    classes && isInPeriod(today, period) ? t(inThisPeriod[view], { classes }) : dotted(page.date.slice(0, 4), classes);
+    classes && isInPeriod(today, period)
+      ? t(inThisPeriod[view], { classes })
+      : dotted(!today.startsWith(year) && year, classes);
   return (
     <SplitView
       narrow="detail"
@@ -36,8 +37,8 @@ export function CalendarFrame({ page, entries, actions, children }: CalendarFram
       onClose={() => page.show({ sessionId: undefined })}
     >
       <TabScreen
-        title={periodTitle(view, period, format, wide)}
-        subtitle={subtitle}
+        title={periodTitle(view, period, format, page.roomy)}
+        subtitle={subtitle || year}
         actions={actions}
         width="full"
         fixed

@@ -4,7 +4,6 @@ import { CALENDAR_VIEWS, isInPeriod } from '../../domain/calendar';
 import type { CalendarPage } from '../../hooks/useCalendarPage';
 import type { Live } from '../../hooks/useLive';
 import { useT } from '../../hooks/useT';
-import { useWide } from '../../hooks/useWide';
 import { calendarWords, nextPeriod, previousPeriod } from '../../i18n/calendar';
 import { common } from '../../i18n/common';
 import { space } from '../../theme/tokens';
@@ -32,9 +31,8 @@ interface CalendarViewsProps {
 /** The day, the week or the month, under the controls that choose it. */
 export function CalendarViews({ page, entries, banner, onPressEmpty }: CalendarViewsProps): ReactNode {
   const t = useT();
-  const wide = useWide();
-  const { view, today } = page;
-  const Month = wide ? MonthWall : MonthAgenda;
+  const { view, today, roomy } = page;
+  const Month = roomy ? MonthWall : MonthAgenda;
   const shown = entries.data ?? [];
   const toToday = { label: t(common.today), onPress: () => page.show({ date: undefined }) };
   const back = <IconButton icon="chevron-back" label={t(previousPeriod[view])} onPress={() => page.turn(-1)} />;
@@ -50,7 +48,7 @@ export function CalendarViews({ page, entries, banner, onPressEmpty }: CalendarV
 
   return (
     <>
-      {wide ? (
+      {roomy ? (
         <Line wrap>
           {back}
           {onwards}
@@ -81,7 +79,7 @@ export function CalendarViews({ page, entries, banner, onPressEmpty }: CalendarV
             <Loaded live={entries}>{() => null}</Loaded>
           </View>
         )}
-        {!wide && !isInPeriod(today, page.period) && (
+        {!roomy && !isInPeriod(today, page.period) && (
           <View style={styles.today}>
             <Button small {...toToday} />
           </View>

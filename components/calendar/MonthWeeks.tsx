@@ -47,7 +47,7 @@ export function MonthWeeks({ page, entries, filling, cellStyle, renderDay }: Mon
   }
 
   return (
-    <View {...swipe} style={filling && styles.filling}>
+    <View {...swipe} style={filling && styles.wall}>
       <View aria-hidden style={[styles.week, styles.names]}>
         {format.weekdays.map((weekday) => (
           <Txt key={weekday} kind="caption" centred grow maxFontSizeMultiplier={1.2}>
@@ -69,6 +69,7 @@ export function MonthWeeks({ page, entries, filling, cellStyle, renderDay }: Mon
 }
 
 const styles = StyleSheet.create({
+  wall: { flex: 1, marginBottom: space.l },
   filling: { flex: 1, minWidth: 0 },
   week: { flexDirection: 'row' },
   names: { paddingBottom: space.xs },

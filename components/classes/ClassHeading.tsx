@@ -36,9 +36,8 @@ export function ClassHeading({ session, level }: { session: Session; level?: Lev
           {isCanceled && <Badge tone="danger" label={t(common.canceled)} />}
           {status === 'done' && <Badge label={t(classWords.done)} />}
         </Line>
-        <Txt tone="muted">
-          {dotted(`${format.day(session.start)}, ${format.timeRange(session)}`, placeLabel(session.place))}
-        </Txt>
+        <Txt tone="muted">{`${format.day(session.start)}, ${format.timeRange(session)}`}</Txt>
+        {session.place && <Txt tone="muted">{placeLabel(session.place)}</Txt>}
       </Column>
       {session.cancelReason ? <Note icon="chatbox-ellipses-outline" text={session.cancelReason} /> : null}
     </>

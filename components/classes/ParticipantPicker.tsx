@@ -61,7 +61,10 @@ export function ParticipantPicker({ form, roster, levels, span, sessionId }: Par
         <Portrait name={player.name} photoUrl={player.photoUrl} ring={levelOf(player.levelId)?.colour} diameter={38} />
       }
       title={player.name}
-      subtitle={dotted(levelOf(player.levelId)?.name, player.side && t(sideNames[player.side]))}
+      subtitle={dotted(
+        player.levelId !== levelId && levelOf(player.levelId)?.name,
+        player.side && t(sideNames[player.side]),
+      )}
       trailing={span && <AvailabilityBadge player={player} span={span} sessionId={sessionId} />}
       value={playerIds.includes(player.id)}
       onChange={() => toggle(player)}

@@ -10,7 +10,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { RowPanel, Section } from '../ui/Panel';
 import { Row } from '../ui/Row';
-import { useClassLine } from './useClassLine';
+import { useClassSummary } from './useClassSummary';
 
 const LISTED = 4;
 
@@ -19,7 +19,7 @@ export function ComingUp({ sessions, now }: { sessions: Session[]; now: Instant 
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const lineOf = useClassLine();
+  const summaryOf = useClassSummary();
   if (sessions.length === 0) return null;
 
   const seeAll = (
@@ -36,7 +36,7 @@ export function ComingUp({ sessions, now }: { sessions: Session[]; now: Instant 
           <Row
             key={session.id}
             title={format.nearDayTime(session.start, now)}
-            subtitle={lineOf(session)}
+            subtitle={summaryOf(session)}
             struck={session.status === 'canceled'}
             trailing={session.status === 'canceled' && <Badge tone="danger" label={t(common.canceled)} />}
             onPress={() => navigation.navigate('ClassDetail', { sessionId: session.id })}

@@ -11,14 +11,14 @@ import { PlayerClassActions } from '../classes/PlayerClassActions';
 import { Panel } from '../ui/Panel';
 import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
-import { useClassLine } from './useClassLine';
+import { useClassSummary } from './useClassSummary';
 
 /** When and where a player is next due on court, or that they are not. */
 export function NextClassCard({ session, now }: { session?: Session; now: Instant }): ReactNode {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const lineOf = useClassLine();
+  const summaryOf = useClassSummary();
   if (!session) {
     return (
       <Panel style={styles.words}>
@@ -34,7 +34,7 @@ export function NextClassCard({ session, now }: { session?: Session; now: Instan
         <Txt kind="display" style={styles.when}>
           {format.nearDayTime(session.start, now)}
         </Txt>
-        <Txt kind="secondary">{lineOf(session)}</Txt>
+        <Txt kind="secondary">{summaryOf(session)}</Txt>
       </Tap>
       <PlayerClassActions key={session.id} session={session} />
     </Panel>

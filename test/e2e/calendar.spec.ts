@@ -1,5 +1,6 @@
 import { button, DESKTOP, expect, openTab, press, test, text } from '../support/browser';
 import { addMondays, blocks, choose, storedClasses, storedStarts } from '../support/calendar';
+import { inspect } from '../support/inspect';
 import { addCoach, addLevel, addPlayer, addSession, addStudent, madrid, setClock } from '../support/world';
 
 const LEVEL_COLOUR = 'rgb(179, 157, 255)';
@@ -33,6 +34,7 @@ test('acceptance 02 a weekly class until four weeks out shows as four sessions i
   await expect(text(page, '4 classes, last on Mon 22 Feb')).toBeVisible();
   await choose(page, 'Intermediate');
   await page.getByRole('checkbox', { name: 'Bruno Sá' }).click();
+  await inspect(page, 'class-weekly');
   await press(page, 'Back');
   await press(page, 'Keep editing');
   await press(page, 'Save');
@@ -72,6 +74,7 @@ test('acceptance 03 a player sees one canceled session marked, and the others un
   await press(page, 'Cancel class');
   await expect(page.getByRole('radio', { name: 'This one' })).toBeChecked();
   await page.getByLabel('Reason').fill('Tournament');
+  await inspect(page, 'class-cancel');
   await press(page, 'Cancel class');
 
   const row = home.getByRole('button', { name: /^Mon 8 Feb, 18:00/ });
