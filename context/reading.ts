@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { sessionStore } from '../services/session';
 import type { Instant } from '../types/basics';
 
 interface Reading {
@@ -9,3 +10,7 @@ interface Reading {
 }
 
 export const readingStore = createStore<Reading>(() => ({ readUpTo: {} }));
+
+sessionStore.subscribe(({ userId }, previous) => {
+  if (userId !== previous.userId) readingStore.setState({ readUpTo: {} }, true);
+});

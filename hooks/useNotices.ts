@@ -2,7 +2,6 @@ import { NavigationContainerRefContext, useIsFocused } from '@react-navigation/n
 import { use, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useMe } from '../context/account';
-import { without } from '../domain/lists';
 import { latestNotices, unreadNotices } from '../domain/queries/notices';
 import { call } from '../services/call';
 import { explain } from '../services/failures';
@@ -10,6 +9,7 @@ import { tappedPushStore } from '../services/notificationTaps';
 import { write } from '../services/store';
 import { NOTICE_LIMITS, USUAL_REMINDER_HOURS, type Notice } from '../types/notices';
 import { useAction, type Action } from './useAction';
+import { useGrowingList, type GrowingList } from './useGrowingList';
 import { useInForeground } from './useInForeground';
 import { mapLive, useLiveList, useLiveRecord, type Live } from './useLive';
 import { useOnline } from './useOnline';
@@ -54,33 +54,19 @@ export function useReadOutsideInbox(): void {
   );
 }
 
-interface Inbox {
-  /** Those that were unread during this visit still look it. */
-  notices: Live<Notice[]>;
-  showMore?(): void;
-}
-
-/** The inbox shows each notice whole, so opening it reads them. */
-export function useInbox(): Inbox {
+/** The inbox shows each notice whole, so opening it reads them. Those that were unread look it until it is left. */
+export function useInbox(): GrowingList<Notice> {
+  const { id: userId } = useMe();
   const isFocused = useIsFocused();
-  const [page, setPage] = useState<{ limit: number; previous?: Live<Notice[]> }>({ limit: NOTICE_LIMITS.page });
   const [newIds, setNewIds] = useState<string[]>([]);
-  const latest = useLiveList(latestNotices(useMe().id, page.limit), { persist: !page.previous });
-  const live = latest.data || !page.previous ? latest : page.previous;
+  const inbox = useGrowingList((limit) => latestNotices(userId, limit), NOTICE_LIMITS.page);
 
-  const unread = live.data?.filter(({ read }) => !read) ?? [];
-  const justCome = without(
-    unread.map(({ id }) => id),
-    newIds,
-  );
+  const unread = inbox.data?.filter(({ read }) => !read) ?? [];
+  const justCome = unread.map(({ id }) => id).filter((id) => !newIds.includes(id));
   if (justCome.length > 0) setNewIds([...newIds, ...justCome]);
   useMarkRead(isFocused ? unread : []);
 
-  const showMore = (): void => setPage({ limit: page.limit + NOTICE_LIMITS.page, previous: live });
-  return {
-    notices: mapLive(live, (notices) => notices.map((notice) => ({ ...notice, read: !newIds.includes(notice.id) }))),
-    showMore: live.data?.length === page.limit ? showMore : undefined,
-  };
+  return { ...inbox, data: inbox.data?.map((notice) => ({ ...notice, read: !newIds.includes(notice.id) })) };
 }
 
 /** How many hours before a class the coach's players are reminded; 0 for never. */

@@ -18,8 +18,9 @@ export const NOTICE_LIMITS = {
 };
 
 /** The hours before a class at which a coach can have its players reminded. */
-export const REMINDER_HOURS = [2, 4, 12, 24, 48];
-export const USUAL_REMINDER_HOURS = 24;
+export const REMINDER_HOURS = [2, 4, 12, 24, 30, 48];
+/** Early enough for a player to answer before the usual drop-out cut-off, a day ahead. */
+export const USUAL_REMINDER_HOURS = 30;
 
 /** A roster entry, whose coach's switches apply and which may have no account; or an account. */
 export type Recipient = { playerId: string } | { userId: string };
@@ -69,7 +70,7 @@ export interface NoticeDraft {
   onlyIf?: Condition;
   /** Points the email's button at a link page, so that it can be answered with no app. */
   mailPage?: { purpose: string; subject: string; label: Phrase; expiresAt: Instant };
-  /** The coach whose roster it goes to. It is delivered before their account is deleted. */
+  /** Whose doing it is. It is delivered, or dropped by `onlyIf`, before their account is deleted. */
   senderId?: string;
   /** Chat has a list of its own, so it skips the inbox and goes one way at a time. */
   chat?: { by: 'push' | 'email'; threadId: string; messageId: string };

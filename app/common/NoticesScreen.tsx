@@ -19,7 +19,7 @@ export function NoticesScreen(): ReactNode {
   const t = useT();
   const now = useNow();
   const format = useFormat();
-  const { notices, showMore } = useInbox();
+  const notices = useInbox();
 
   const renderDays = (all: Notice[]): ReactNode =>
     [...grouped(all, ({ createdAt }) => dateOf(createdAt, format.zone))].map(([date, ofDay]) => (
@@ -43,7 +43,7 @@ export function NoticesScreen(): ReactNode {
           )
         }
       </Loaded>
-      {showMore && <Button label={t(common.showMore)} onPress={showMore} />}
+      {notices.showMore && <Button label={t(common.showMore)} onPress={notices.showMore} />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { corner, space } from '../../theme/tokens';
 import type { Notice, NoticeTopic } from '../../types/notices';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
-import { Column } from '../ui/Stack';
+import { Column, Line } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Txt } from '../ui/Txt';
 
@@ -34,16 +34,20 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
   const { topic, title, body, link, createdAt, read } = notice;
   return (
     <Tap onPress={() => openPath(link)} style={styles.row}>
-      <View style={styles.disc}>
-        <Icon name={ICONS[topic]} tone={topic === 'cancellation' ? 'danger' : 'accent'} />
-      </View>
-      <Column gap="xs" grow>
-        <Txt kind="strong">{title}</Txt>
-        <Txt kind="secondary">{body}</Txt>
-      </Column>
       <Column gap="xs" style={styles.aside}>
-        <Txt kind="caption">{format.time(createdAt)}</Txt>
+        <View style={styles.disc}>
+          <Icon name={ICONS[topic]} tone={topic === 'cancellation' ? 'danger' : 'accent'} />
+        </View>
         {!read && <Badge label={t(noticeWords.unread)} tone="accent" />}
+      </Column>
+      <Column gap="xs" grow>
+        <Line top>
+          <Txt kind="strong" grow>
+            {title}
+          </Txt>
+          <Txt kind="caption">{format.time(createdAt)}</Txt>
+        </Line>
+        <Txt kind="secondary">{body}</Txt>
       </Column>
     </Tap>
   );
@@ -53,11 +57,11 @@ const useStyles = themed((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: space.m,
+    gap: space.s,
     paddingVertical: space.m,
     borderTopWidth: 1,
     borderTopColor: palette.inset,
   },
   disc: { padding: 10, borderRadius: corner.pill, backgroundColor: palette.inset },
-  aside: { alignItems: 'flex-end' },
+  aside: { minWidth: 52, alignItems: 'center' },
 }));

@@ -19,5 +19,5 @@ match /pushDevices/{deviceId} {
 match /reminderSettings/{coachId} {
   allow get: if isCoach() && isSelf(coachId);
   allow create, update: if isCoach() && isSelf(coachId)
-    && hasExactly(['leadHours']) && incoming().leadHours in [0, 2, 4, 12, 24, 48];
+    && hasExactly(['leadHours']) && incoming().leadHours in [0, 2, 4, 12, 24, 30, 48];
 }

@@ -12,7 +12,7 @@ import type { Addressee } from './addressees';
 
 const STOP_LINK_LIFE = 365 * DAY;
 
-const addressId = (email: string): string => digest(email.toLowerCase());
+export const addressId = (email: string): string => digest(email.toLowerCase());
 
 export function stopLinkFor(tx: Tx, context: Context, { email, language }: Addressee): Letter['footer'] {
   const link = { purpose: 'stopMail', subject: addressId(email), language, expiresAt: tx.now + STOP_LINK_LIFE };
