@@ -14,6 +14,8 @@ const dark = {
   onLime: '#0A0A0A',
   /** Lime where it must be readable as text. */
   accent: '#D4FF44',
+  /** The fill of what is selected. */
+  chosen: '#D4FF4420',
   danger: '#FF6961',
   success: '#34C759',
   warning: '#F59E0B',
@@ -36,6 +38,7 @@ const daylight: Palette = {
   text: '#0A0A0A',
   muted: '#55565A',
   accent: '#3F5C00',
+  chosen: '#D4FF4473',
   danger: '#C0271D',
   success: '#17722F',
   warning: '#8A5300',

@@ -6,7 +6,7 @@ import { themed } from '../../hooks/usePalette';
 import { useT } from '../../hooks/useT';
 import { useUnreadMessageCount } from '../../hooks/useUnreadMessageCount';
 import { tabNames } from '../../i18n/common';
-import { corner, size, space, tint } from '../../theme/tokens';
+import { corner, size, space } from '../../theme/tokens';
 import { Count } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
@@ -98,6 +98,6 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space.m,
     borderRadius: corner.m,
   },
-  sideItemOn: { backgroundColor: tint(palette.lime, palette.isDark ? 0.14 : 0.45) },
+  sideItemOn: { backgroundColor: palette.chosen },
   sideCount: { marginLeft: 'auto' },
 }));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themed } from '../../hooks/usePalette';
-import { corner, size, space, tint } from '../../theme/tokens';
+import { useWide } from '../../hooks/useWide';
+import { corner, size, space } from '../../theme/tokens';
 import { Dot } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
@@ -41,9 +42,10 @@ export function Chip({ label, onPress, selected, single, dot, icon, disabled }: 
   );
 }
 
-/** Chips on one line that scrolls from edge to edge of a padded screen. */
+/** Chips on one line that scrolls from edge to edge of a padded screen. A mouse cannot scroll it, so on a computer they wrap. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useWide()) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -77,7 +79,8 @@ const useStyles = themed((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  selected: { borderColor: palette.accent, backgroundColor: tint(palette.lime, palette.isDark ? 0.12 : 0.45) },
+  selected: { borderColor: palette.accent, backgroundColor: palette.chosen },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l },
   stripContent: { gap: space.s, paddingHorizontal: space.l },
 }));

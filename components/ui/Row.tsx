@@ -77,7 +77,7 @@ export function Row({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, selected && styles.selected]}>
       {tap.onPress ? (
         <Tap {...tap} style={styles.body}>
           {content}
@@ -108,6 +108,7 @@ const useStyles = themed((palette) => ({
     justifyContent: 'center',
     backgroundColor: palette.inset,
   },
+  selected: { paddingHorizontal: space.s, borderRadius: corner.s, backgroundColor: palette.chosen },
   words: { flex: 1 },
   title: { fontWeight: '600' },
   value: { maxWidth: '45%' },

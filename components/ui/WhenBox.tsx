@@ -21,6 +21,8 @@ export interface WhenBoxProps extends Labels, Binding<string> {
   mode: 'date' | 'time';
   min?: PlainDate;
   max?: PlainDate;
+  /** For an optional value. A browser's picker can always be cleared. */
+  clearable?: boolean;
 }
 
 const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -28,7 +30,7 @@ const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 const localDay = (date?: PlainDate): Date | undefined => (date ? moment(date).toDate() : undefined);
 
 /** Picks a date or a time with the platform's own picker. */
-export function WhenBox({ mode, value, onChange, min, max, ...labels }: WhenBoxProps): ReactNode {
+export function WhenBox({ mode, value, onChange, min, max, clearable, ...labels }: WhenBoxProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const styles = useInputStyles();
@@ -68,6 +70,7 @@ export function WhenBox({ mode, value, onChange, min, max, ...labels }: WhenBoxP
         </Txt>
         <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} size={18} tone="muted" />
       </Tap>
+      {clearable && value ? <Button kind="link" label={t(common.clear)} onPress={() => onChange('')} /> : null}
       {spinning && (
         <Sheet
           title={labels.label}
