@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { EvaluationFields, type Evaluating } from '../../components/evaluations/EvaluationFields';
 import { FormScreen } from '../../components/ui/Forms';
 import { Loaded } from '../../components/ui/Loaded';
@@ -29,9 +29,20 @@ export function EvaluatePlayerScreen(): ReactNode {
 
 export function EditEvaluationScreen(): ReactNode {
   const title = useT()(words.evaluate);
-  const { evaluationId } = useParams<'EditEvaluation'>();
+  const navigation = useNavigation();
+  const live = useLiveRecord('evaluations', useParams<'EditEvaluation'>().evaluationId);
+  const [existed, setExisted] = useState(false);
+  if (live.data && !existed) setExisted(true);
+
+  // Leaving only once the form has gone means that its edits raise no question.
+  const isDeleted = useIsFocused() && existed && live.data === null;
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  if (isDeleted) return null;
   return (
-    <Loaded live={useLiveRecord('evaluations', evaluationId)} screenTitle={title}>
+    <Loaded live={live} screenTitle={title}>
       {(evaluation) => <WithSources evaluation={evaluation} />}
     </Loaded>
   );
@@ -62,7 +73,7 @@ function Editor(evaluating: Evaluating): ReactNode {
   });
   return (
     <FormScreen title={t(words.evaluate)} subtitle={dotted(evaluation.title, format.day(evaluation.date))} form={form}>
-      <EvaluationFields {...evaluating} form={form} onDeleted={() => navigation.goBack()} />
+      <EvaluationFields {...evaluating} form={form} />
     </FormScreen>
   );
 }

@@ -38,13 +38,14 @@ function Sharing({ evaluation }: { evaluation: Evaluation }): ReactNode {
   const preview = mapLive(allLive(useSkills(), useEarlierEvaluations(evaluation)), ([skills, history]) =>
     viewOf(evaluation, parts, { coachName, skills, history }),
   );
+  const canSend = preview.data !== undefined && !showsNothing(preview.data);
 
   return (
     <Screen
       title={t(words.title)}
       subtitle={player?.name}
       width="form"
-      footer={player && preview.data && <ShareFooter evaluation={evaluation} parts={parts} name={player.name} />}
+      footer={player && <ShareFooter canSend={canSend} evaluation={evaluation} parts={parts} name={player.name} />}
     >
       <SharedNote evaluation={evaluation} />
       {player && !player.userId && <Note text={t(words.noAccount, { name: player.name })} />}

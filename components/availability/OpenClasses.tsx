@@ -39,8 +39,8 @@ export function OpenClasses({ classes, onPick }: { classes: OpenClass[]; onPick(
     return (
       <Row
         key={id}
-        title={format.dayTime(start)}
-        subtitle={dotted(title, levelName, format.duration(durationMin), place)}
+        title={`${format.day(start)}, ${format.timeRange({ start, end })}`}
+        subtitle={dotted(title, levelName, place)}
         trailing={isAsked ? <RequestBadge status="pending" /> : seats}
         onPress={isAsked ? undefined : () => onPick({ sessionId: id, title, start, durationMin })}
       />

@@ -33,7 +33,7 @@ export function WorkingDay({ weekday, form }: { weekday: Weekday; form: HoursFor
     setWeek(week.map((other) => (other === range ? { ...range, ...changes } : other)));
 
   return (
-    <RowPanel role="group" aria-label={day}>
+    <RowPanel role="group" aria-label={day} style={styles.day}>
       <SwitchRow
         title={day}
         subtitle={isOn ? undefined : t(words.dayOff)}
@@ -43,7 +43,7 @@ export function WorkingDay({ weekday, form }: { weekday: Weekday; form: HoursFor
       {isOn && (
         <Column gap="s">
           {ranges.map((range, index) => (
-            <Line key={index} top>
+            <Line key={index} top style={styles.range}>
               <WhenBox
                 grow
                 mode="time"
@@ -133,6 +133,9 @@ function CopyDaySheet({ source, onCopy, onClose }: CopyDaySheetProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  remove: { marginTop: 29, marginLeft: -space.s, marginRight: -space.l },
+  // Tight enough for two twelve-hour times on a small phone.
+  day: { paddingHorizontal: space.m },
+  range: { gap: 6 },
+  remove: { marginTop: 29, marginLeft: -10, marginRight: -space.l },
   links: { justifyContent: 'space-between', marginHorizontal: -space.m, marginTop: -space.xs, marginBottom: space.xs },
 });

@@ -72,7 +72,7 @@ export function ClassEvaluationStep({
           ))}
         </Line>
       )}
-      <EvaluationFields {...evaluating} form={form} onDeleted={form.reset} />
+      <EvaluationFields {...evaluating} form={form} />
     </FormScreen>
   );
 }

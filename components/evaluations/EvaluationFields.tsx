@@ -32,23 +32,17 @@ export interface Evaluating {
   history: Evaluation[];
 }
 
-interface EvaluationFieldsProps extends Evaluating {
-  form: EvaluationForm;
-  onDeleted(): void;
-}
-
 export function EvaluationFields({
   evaluation,
   player,
   skills,
   history,
   form,
-  onDeleted,
-}: EvaluationFieldsProps): ReactNode {
+}: Evaluating & { form: EvaluationForm }): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const level = useLevelOf()(player.levelId);
-  const deletion = useCall('deleteEvaluation', { onDone: onDeleted });
+  const deletion = useCall('deleteEvaluation', { onDone: form.reset });
   const previous = starsBefore(evaluation.date, skills, history);
   const toRate = skillsToRate(skills, evaluation);
   const blankError = form.errorAt('stars');

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { filledOnly } from '../../domain/evaluations';
 import type { EvaluationForm } from '../../hooks/useEvaluationForm';
 import { themed } from '../../hooks/usePalette';
@@ -12,6 +12,8 @@ import { Tap } from '../ui/Tap';
 import { TextBox } from '../ui/TextBox';
 import { Txt } from '../ui/Txt';
 import { StarInput } from './Stars';
+
+const NAME_WIDTH = 76;
 
 interface RatingRowProps {
   skill: Skill;
@@ -26,15 +28,17 @@ export function RatingRow({ skill: { id, name }, form, previous }: RatingRowProp
   const [asked, setAsked] = useState(false);
   const { stars, notes } = form.values;
   const hasNote = asked || id in form.initial.notes;
+  // With large text the stars go under the name, which would otherwise break mid-word.
+  const nameStyle = [styles.name, { minWidth: NAME_WIDTH * useWindowDimensions().fontScale }];
   const title = <Txt kind="strong">{name}</Txt>;
 
   return (
     <View style={styles.row}>
-      <Line gap="xs">
+      <Line wrap gap="xs">
         {hasNote ? (
-          <View style={styles.name}>{title}</View>
+          <View style={nameStyle}>{title}</View>
         ) : (
-          <Tap aria-label={t(words.addNoteOn, { skill: name })} onPress={() => setAsked(true)} style={styles.name}>
+          <Tap aria-label={t(words.addNoteOn, { skill: name })} onPress={() => setAsked(true)} style={nameStyle}>
             {title}
             <Txt kind="caption">+ {t(words.addNote)}</Txt>
           </Tap>

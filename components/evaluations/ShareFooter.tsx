@@ -14,9 +14,15 @@ interface ShareFooterProps {
   parts: ShareParts;
   /** The player's. */
   name: string;
+  canSend: boolean;
 }
 
-export function ShareFooter({ evaluation: { id: evaluationId, share }, parts, name }: ShareFooterProps): ReactNode {
+export function ShareFooter({
+  evaluation: { id: evaluationId, share },
+  parts,
+  name,
+  canSend,
+}: ShareFooterProps): ReactNode {
   const t = useT();
   const sending = useCall('shareEvaluation', { inline: true, onDone: () => toast(t(words.sent, { name })) });
   const stopping = useCall('stopSharingEvaluation', { inline: true, onDone: () => toast(t(words.stopped, { name })) });
@@ -38,6 +44,7 @@ export function ShareFooter({ evaluation: { id: evaluationId, share }, parts, na
           kind="lime"
           label={t(share ? words.sendAgain : common.send)}
           busy={sending.busy}
+          disabled={!canSend}
           onPress={() => sending.run({ evaluationId, parts })}
         />
       </Line>

@@ -17,7 +17,9 @@ const session = (start, more) => newSession({ id: 'class', coachId: 'carla', tit
 const WEEK = daySpan('2027-02-01', 7, zone);
 
 test('weekly hours keep their wall-clock times when the clocks change', () => {
-  const starts = spansOf(weekly('1 09:00-13:00'), daySpan('2027-03-22', 8, zone)).map(({ start }) => new Date(start).toJSON());
+  const starts = spansOf(weekly('1 09:00-13:00'), daySpan('2027-03-22', 8, zone)).map(({ start }) =>
+    new Date(start).toJSON(),
+  );
   expect(starts).toEqual(['2027-03-22T08:00:00.000Z', '2027-03-29T07:00:00.000Z']);
 });
 
@@ -54,7 +56,10 @@ describe('slots', () => {
     );
 
   test('fit whole between classes, and a canceled class frees its own', () => {
-    const sessions = [session(at('02-01 10:00'), { durationMin: 75 }), session(at('02-01 12:00'), { status: 'canceled' })];
+    const sessions = [
+      session(at('02-01 10:00'), { durationMin: 75 }),
+      session(at('02-01 12:00'), { status: 'canceled' }),
+    ];
     expect(slots({ sessions })).toEqual(['09:00', '11:15', '11:30', '12:00']);
   });
 
@@ -70,13 +75,17 @@ describe('slots', () => {
     const halfHours = Array.from({ length: 142 }, (_, index) => window.start + index * 30 * MINUTE);
     const length = fc.constantFrom(30, 60, 90, 120);
     fc.assert(
-      fc.property(fc.array(fc.tuple(fc.constantFrom(...halfHours), length), { maxLength: 25 }), length, (booked, minutes) => {
-        const sessions = booked.map(([start, durationMin]) => session(start, { durationMin }));
-        const fits = (span) => hoursCover(hours, span) && !sessions.some((other) => overlaps(other, span));
-        expect(slotsIn(freeTime({ hours, sessions, closures: [] }, window), minutes)).toEqual(
-          halfHours.filter((start) => fits(spanFrom(start, minutes))),
-        );
-      }),
+      fc.property(
+        fc.array(fc.tuple(fc.constantFrom(...halfHours), length), { maxLength: 25 }),
+        length,
+        (booked, minutes) => {
+          const sessions = booked.map(([start, durationMin]) => session(start, { durationMin }));
+          const fits = (span) => hoursCover(hours, span) && !sessions.some((other) => overlaps(other, span));
+          expect(slotsIn(freeTime({ hours, sessions, closures: [] }, window), minutes)).toEqual(
+            halfHours.filter((start) => fits(spanFrom(start, minutes))),
+          );
+        },
+      ),
       { seed: 6, numRuns: 40 },
     );
   });
@@ -100,7 +109,11 @@ describe('slots', () => {
 test('a working week refuses backward and overlapping ranges, and a copy replaces the target day', () => {
   const week = rangesOf(weekly('1 09:00-13:00', '1 12:00-14:00', '1 14:00-15:00', '2 12:00-11:00'));
   expect(week.map((range) => rangeFault(range, week))).toEqual(['overlapping', 'overlapping', null, 'backwards']);
-  expect(withDayCopied(week, 2, [1, 3]).map(rangeText).sort()).toEqual(['1 12:00-11:00', '2 12:00-11:00', '3 12:00-11:00']);
+  expect(withDayCopied(week, 2, [1, 3]).map(rangeText).sort()).toEqual([
+    '1 12:00-11:00',
+    '2 12:00-11:00',
+    '3 12:00-11:00',
+  ]);
 });
 
 test('any painted week survives being stored', () => {
@@ -122,7 +135,8 @@ test('a stroke fills a rectangle, stops at the edge, and clears if it began on a
 });
 
 test('an unanswered request shows as withdrawn from its start on', () => {
-  const statusAt = (now) => ['pending', 'countered', 'accepted'].map((status) => requestStatusOf({ status, start: 10 }, now));
+  const statusAt = (now) =>
+    ['pending', 'countered', 'accepted'].map((status) => requestStatusOf({ status, start: 10 }, now));
   expect(statusAt(9)).toEqual(['pending', 'countered', 'accepted']);
   expect(statusAt(10)).toEqual(['withdrawn', 'withdrawn', 'accepted']);
 });

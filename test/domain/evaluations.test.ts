@@ -70,7 +70,11 @@ test('the previous rating skips evaluations that left the skill unrated, and lat
 
 describe("the player's view", () => {
   const only = (part) =>
-    viewOf(second, { skills: false, notes: false, chart: false, [part]: true }, { coachName: 'Carla', skills, history });
+    viewOf(
+      second,
+      { skills: false, notes: false, chart: false, [part]: true },
+      { coachName: 'Carla', skills, history },
+    );
   const NOTHING = { date: 2, title: '', coachName: 'Carla', ratings: [], summary: '', trends: [] };
 
   test('of skills holds stars alone', () => {

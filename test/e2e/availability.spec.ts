@@ -2,7 +2,18 @@ import { unavailableAfter } from '../../domain/queries/availability';
 import { coachSessions } from '../../domain/queries/classes';
 import { button, expect, press, test, text } from '../support/browser';
 import { inspect } from '../support/inspect';
-import { addCoach, addPlayer, addSession, addStudent, db, MADRID, madrid, patch, put, setClock } from '../support/world';
+import {
+  addCoach,
+  addPlayer,
+  addSession,
+  addStudent,
+  db,
+  MADRID,
+  madrid,
+  patch,
+  put,
+  setClock,
+} from '../support/world';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const starts = (page) => page.getByRole('radiogroup', { name: 'Start' }).getByRole('radio');
@@ -21,7 +32,9 @@ test.beforeEach(async () => {
   await put('workingHours', { id: coach.id, zone: MADRID, ranges: ['1 09:00-13:00'] });
 });
 
-test('acceptance 08: the coach suggests 11:00 for a request at 10:00, and accepting creates the class', async ({ open }) => {
+test('acceptance 08: the coach suggests 11:00 for a request at 10:00, and accepting creates the class', async ({
+  open,
+}) => {
   const [home, page] = await Promise.all([open(ana), open(coach, '/calendar?view=week&date=2027-02-01')]);
   await expect(button(page, 'Requests')).toBeVisible();
 
@@ -53,7 +66,9 @@ test('acceptance 08: the coach suggests 11:00 for a request at 10:00, and accept
   ]);
 });
 
-test('acceptance 09: a full class is not offered for a spot, and one that fills meanwhile is refused', async ({ open }) => {
+test('acceptance 09: a full class is not offered for a spot, and one that fills meanwhile is refused', async ({
+  open,
+}) => {
   const bruno = await addPlayer(coach);
   const addClass = (title, day, capacity) =>
     addSession(coach, { title, start: madrid(`2027-02-0${day} 18:00`), capacity, playerIds: [bruno.id] });
@@ -85,7 +100,9 @@ test('acceptance 09: a full class is not offered for a spot, and one that fills 
   expect((await db.get('sessions', lobs.id)).playerIds).toEqual([bruno.id, entry.id]);
 });
 
-test('acceptance 12: going back from unsaved working hours warns, and ranges can be added and copied', async ({ open }) => {
+test('acceptance 12: going back from unsaved working hours warns, and ranges can be added and copied', async ({
+  open,
+}) => {
   const page = await open(coach, '/more');
   const monday = page.getByRole('group', { name: 'Monday' });
   const end = monday.getByLabel('To', { exact: true });

@@ -13,8 +13,13 @@ test('acceptance 05: rating 3 then 5 in two classes gives a chart of two points 
   await setClock(madrid('2027-02-10 20:00'));
   const coach = await addCoach();
   await addSkills(coach, 'Serve', 'Volley');
-  const [ana, bruno, carlos] = await Promise.all(['Ana García', 'Bruno Sá', 'Carlos Gil'].map((name) => addPlayer(coach, { name })));
-  const first = await addSession(coach, { start: madrid('2027-02-01 18:00'), playerIds: [ana.id, bruno.id, carlos.id] });
+  const [ana, bruno, carlos] = await Promise.all(
+    ['Ana García', 'Bruno Sá', 'Carlos Gil'].map((name) => addPlayer(coach, { name })),
+  );
+  const first = await addSession(coach, {
+    start: madrid('2027-02-01 18:00'),
+    playerIds: [ana.id, bruno.id, carlos.id],
+  });
   const second = await addSession(coach, { start: madrid('2027-02-08 18:00'), playerIds: [ana.id] });
   await put('marks', newMark(first, bruno.id, 'absent', 1));
   const page = await open(coach, `/classes/${first.id}`);
@@ -51,7 +56,9 @@ test('acceptance 05: rating 3 then 5 in two classes gives a chart of two points 
   expect(later.y).toBeLessThan(earlier.y);
 });
 
-test('acceptance 06: a share with notes off shows none, and "Stop sharing" takes it off the dashboard', async ({ open }) => {
+test('acceptance 06: a share with notes off shows none, and "Stop sharing" takes it off the dashboard', async ({
+  open,
+}) => {
   const coach = await addCoach();
   await addSkills(coach, 'Chiquita');
   const { account, player } = await addStudent(coach);

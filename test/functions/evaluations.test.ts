@@ -19,7 +19,8 @@ beforeEach(async () => {
   [serve] = await addSkills(coach, 'Serve');
 });
 
-const rated = (stars, days, more) => addEvaluation(player, { date: inDays(days), stars: { [serve.id]: stars }, ...more });
+const rated = (stars, days, more) =>
+  addEvaluation(player, { date: inDays(days), stars: { [serve.id]: stars }, ...more });
 const share = ({ id }, parts = EVERYTHING) => callAs(coach, 'shareEvaluation', { evaluationId: id, parts });
 const copyOf = ({ id }) => db.get('sharedEvaluations', id);
 
@@ -40,7 +41,9 @@ async function readableBy({ id }, paths) {
 }
 
 async function documentsHolding(words) {
-  const collections = await Promise.all((await adminFirestore().listCollections()).map((collection) => collection.get()));
+  const collections = await Promise.all(
+    (await adminFirestore().listCollections()).map((collection) => collection.get()),
+  );
   return collections
     .flatMap(({ docs }) => docs)
     .filter((document) => JSON.stringify(document.data()).includes(words))

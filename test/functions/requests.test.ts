@@ -4,7 +4,18 @@ import { daySpan, timeOf } from '../../domain/time';
 import { callHere, contextHere } from '../support/inProcess';
 import { noticeTo } from '../support/notices';
 import { callAs, runJobs } from '../support/server';
-import { addCoach, addPlayer, addSession, addStudent, db, freshId, MADRID, madrid, put, setClock } from '../support/world';
+import {
+  addCoach,
+  addPlayer,
+  addSession,
+  addStudent,
+  db,
+  freshId,
+  MADRID,
+  madrid,
+  put,
+  setClock,
+} from '../support/world';
 
 const monday = (time) => madrid(`2027-02-01 ${time}`);
 
@@ -33,7 +44,12 @@ const outcome = (attempt) =>
 const twentyAsk = (wish) =>
   Promise.all(
     Array.from({ length: 20 }, async () => {
-      const request = newRequest(await addPlayer(coach), { ...wish, id: freshId(), coachName: coach.name, updatedAt: 1 });
+      const request = newRequest(await addPlayer(coach), {
+        ...wish,
+        id: freshId(),
+        coachName: coach.name,
+        updatedAt: 1,
+      });
       return { requestId: (await put('classRequests', request)).id };
     }),
   );
@@ -70,7 +86,9 @@ test('a request is refused for a time or a class that is not open', async () => 
   expect(await outcome(askAt(monday('11:00'), 17))).toBe('invalidInput');
   expect(await outcome(askSpot(full))).toBe('classFull');
   expect(await outcome(askSpot(await addSession(coach, { start: madrid('2027-01-29 09:30') })))).toBe('classGone');
-  expect(await outcome(askSpot(await addSession(coach, { start: monday('18:00'), playerIds: [entry.id] })))).toBe('alreadyIn');
+  expect(await outcome(askSpot(await addSession(coach, { start: monday('18:00'), playerIds: [entry.id] })))).toBe(
+    'alreadyIn',
+  );
 });
 
 test('asking twice makes one request, and ten unanswered are the most', async () => {
@@ -84,7 +102,11 @@ test('asking twice makes one request, and ten unanswered are the most', async ()
 });
 
 test('of hour-long requests at 10:00, 10:30 and 11:00, accepted in order and the first twice, two become classes', async () => {
-  const [ten, halfPast, eleven] = [await askAt(monday('10:00')), await askAt(monday('10:30')), await askAt(monday('11:00'))];
+  const [ten, halfPast, eleven] = [
+    await askAt(monday('10:00')),
+    await askAt(monday('10:30')),
+    await askAt(monday('11:00')),
+  ];
   expect(await accept(ten)).toEqual(await accept(ten));
   expect(await outcome(accept(halfPast))).toBe('slotTaken');
   await accept(eleven);
@@ -99,7 +121,9 @@ test('twenty spot requests accepted at once for one seat seat one, and the rest 
   const session = await addSession(coach, { start: monday('18:00'), capacity: 2, playerIds: [entry.id] });
   const requests = await twentyAsk(spotWish(session));
   const results = await Promise.allSettled(requests.map(accept));
-  expect(results.flatMap(({ reason }) => (reason ? (reason.phrase?.en ?? reason) : []))).toEqual(Array(19).fill('Class is full'));
+  expect(results.flatMap(({ reason }) => (reason ? (reason.phrase?.en ?? reason) : []))).toEqual(
+    Array(19).fill('Class is full'),
+  );
   expect((await db.get('sessions', session.id)).playerIds).toHaveLength(2);
   expect((await Promise.all(requests.map(statusOf))).sort()).toEqual(['accepted', ...Array(19).fill('pending')]);
 });
@@ -151,7 +175,8 @@ test('each step tells the other side', async () => {
     link: `/classes/${sessionId}`,
   });
   for (const words of [/declined your request/, /suggests another time/]) await noticeTo(ana, words);
-  for (const words of [/sent a request/, /withdrew/, /declined the time/, /accepted the time/]) await noticeTo(coach, words);
+  for (const words of [/sent a request/, /withdrew/, /declined the time/, /accepted the time/])
+    await noticeTo(coach, words);
 });
 
 test("a request is withdrawn once its start has passed; a countered one, once the suggestion's has", async () => {
@@ -164,9 +189,12 @@ test("a request is withdrawn once its start has passed; a countered one, once th
 });
 
 test('a spot request follows its class when that is moved, canceled or given the player', async () => {
-  const classes = await Promise.all(['16:00', '17:00', '18:00'].map((time) => addSession(coach, { start: monday(time) })));
+  const classes = await Promise.all(
+    ['16:00', '17:00', '18:00'].map((time) => addSession(coach, { start: monday(time) })),
+  );
   const requests = [await askSpot(classes[0]), await askSpot(classes[1]), await askSpot(classes[2])];
-  const edit = ({ id }, changes) => callHere(coach, 'updateClass', { sessionId: id, scope: 'one', changes, skipClashes: false });
+  const edit = ({ id }, changes) =>
+    callHere(coach, 'updateClass', { sessionId: id, scope: 'one', changes, skipClashes: false });
   await edit(classes[0], { start: monday('20:00') });
   await callHere(coach, 'cancelClass', { sessionId: classes[1].id, scope: 'one' });
   await edit(classes[2], { addPlayerIds: [entry.id] });
@@ -190,10 +218,16 @@ test("nobody reaches another's entry, class or request", async () => {
   const ids = { ...(await askAt(monday('10:00'))), playerId: entry.id, playerIds: [entry.id], sessionId: session.id };
   const tries = [
     [otherCoach, ['acceptRequest', 'declineRequest', 'suggestTime', 'findTimes']],
-    [classmate, ['classOpenings', 'requestClass', 'requestSpot', 'withdrawRequest', 'acceptSuggestion', 'declineSuggestion']],
+    [
+      classmate,
+      ['classOpenings', 'requestClass', 'requestSpot', 'withdrawRequest', 'acceptSuggestion', 'declineSuggestion'],
+    ],
   ];
   for (const [account, names] of tries)
     for (const name of names)
-      expect([name, await outcome(callHere(account, name, { ...ids, start: monday('11:00'), durationMin: 60 }))]).toEqual([name, 'notFound']);
+      expect([
+        name,
+        await outcome(callHere(account, name, { ...ids, start: monday('11:00'), durationMin: 60 })),
+      ]).toEqual([name, 'notFound']);
   expect(await outcome(askSpot(await addSession(otherCoach, { start: monday('18:00') })))).toBe('notFound');
 });

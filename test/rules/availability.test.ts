@@ -1,4 +1,9 @@
-import { closedRequestsTo, openRequestsTo, requestsStartingAfter, unavailableAfter } from '../../domain/queries/availability';
+import {
+  closedRequestsTo,
+  openRequestsTo,
+  requestsStartingAfter,
+  unavailableAfter,
+} from '../../domain/queries/availability';
 import { get, given, list, may, remove, set, update, whoMay, whoMayWrite, withCast } from '../support/rules';
 
 withCast();
@@ -18,7 +23,15 @@ describe.each([
   });
 
   test('holds nothing but well-formed ranges', async () => {
-    const wrongRanges = [['8 09:00-13:00'], ['1 09:00-25:00'], [null], [{ weekday: 1 }], [5], 'all week', Array(85).fill('1 09:00-13:00')];
+    const wrongRanges = [
+      ['8 09:00-13:00'],
+      ['1 09:00-25:00'],
+      [null],
+      [{ weekday: 1 }],
+      [5],
+      'all week',
+      Array(85).fill('1 09:00-13:00'),
+    ];
     for (const wrong of [...wrongRanges.map((ranges) => ({ ranges })), { zone: '' }, { extra: 1 }])
       expect(await may(owner, set(path, { ...HOURS, ...wrong }))).toBe(false);
   });

@@ -34,7 +34,11 @@ describe('an evaluation', () => {
   test('is written and read by its coach, never by its player, and deleted only by the server', async () => {
     expect(await whoMay((db, name) => set(PATH, { ...evaluation, coachId: name })(db))).toEqual(['coach']);
     expect(await whoMay(update(PATH, { stars: { serve: 5 }, notes: {} }))).toEqual(['coach']);
-    for (const read of [get(PATH), list(evaluationsBefore('coach', 'entry', 9, 5)), list(sessionEvaluations('coach', 'class'))])
+    for (const read of [
+      get(PATH),
+      list(evaluationsBefore('coach', 'entry', 9, 5)),
+      list(sessionEvaluations('coach', 'class')),
+    ])
       expect(await whoMay(read)).toEqual(['coach']);
     expect(await whoMay(remove(PATH))).toEqual([]);
   });
