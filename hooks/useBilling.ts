@@ -30,7 +30,8 @@ export const useStanding = (playerId: string): Live<Standing> =>
   mapLive(useLiveRecord('balances', playerId, { persist: true }), (balance) => balance ?? CLEAN_SLATE);
 
 /** A player's balance with each coach who keeps one. */
-export const useMyBalances = (): Live<Balance[]> => useLiveList(balancesOfEntries(useMe().playerIds), { persist: true });
+export const useMyBalances = (): Live<Balance[]> =>
+  useLiveList(balancesOfEntries(useMe().playerIds), { persist: true });
 
 /** The coach's roster by name. An archived player stays on it until their money is settled. */
 export const useRosterStandings = (): Live<PlayerStanding[]> =>

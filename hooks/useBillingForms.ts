@@ -89,7 +89,9 @@ export function useTermsForm({ playerId, currency, standing, onClose }: LedgerFo
     },
     schema: termsSchema.shape({
       monthPrice: string().when('plan', { is: 'month', then: () => required(price) }),
-      classPrice: string().when('plan', ([plan], any) => (plan === 'class' ? required(price) : plan === 'month' ? price : any)),
+      classPrice: string().when('plan', ([plan], any) =>
+        plan === 'class' ? required(price) : plan === 'month' ? price : any,
+      ),
     }),
     onSubmit: (values) =>
       call('setTerms', {
@@ -113,14 +115,21 @@ export function usePackForm({ playerId, currency, onClose }: LedgerFormProps): F
       lastDay: string().when('expires', { is: true, then: field.date }),
     }),
     onSubmit: ({ expires, ...pack }) =>
-      call('sellPack', { ...pack, amount: parseMoney(pack.amount, currency) ?? 0, lastDay: expires ? pack.lastDay : null }),
+      call('sellPack', {
+        ...pack,
+        amount: parseMoney(pack.amount, currency) ?? 0,
+        lastDay: expires ? pack.lastDay : null,
+      }),
     onSaved: useSavedToast(onClose),
   });
 }
 
 type MoneyValues = Dated & { kind: 'payment' | 'charge'; amount: string; note: string };
 
-export function useMoneyForm({ playerId, currency, standing, onClose }: LedgerFormProps, kind: MoneyValues['kind']): Form<MoneyValues> {
+export function useMoneyForm(
+  { playerId, currency, standing, onClose }: LedgerFormProps,
+  kind: MoneyValues['kind'],
+): Form<MoneyValues> {
   const owed = typedMoney(standing.owed, currency, useLanguage());
   return useForm({
     initialValues: { playerId, date: useLedgerToday(), kind, amount: kind === 'payment' ? owed : '', note: '' },

@@ -40,8 +40,16 @@ export const billingFormWords = phrases({
     es: 'Escribe un importe como 45 o 45,50.',
     pt: 'Escreve um valor como 45 ou 45,50.',
   },
-  amountTooSmall: { en: 'Enter more than zero.', es: 'Escribe un importe mayor que cero.', pt: 'Escreve um valor acima de zero.' },
-  amountTooBig: { en: 'This amount is too large.', es: 'Este importe es demasiado alto.', pt: 'Este valor é demasiado alto.' },
+  amountTooSmall: {
+    en: 'Enter more than zero.',
+    es: 'Escribe un importe mayor que cero.',
+    pt: 'Escreve um valor acima de zero.',
+  },
+  amountTooBig: {
+    en: 'This amount is too large.',
+    es: 'Este importe es demasiado alto.',
+    pt: 'Este valor é demasiado alto.',
+  },
 });
 
 export const planHints = phrases({

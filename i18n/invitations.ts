@@ -28,7 +28,11 @@ export const invitationWords = phrases({
     pt: 'Retirar o convite a {{name}}',
   },
   withdrawAction: { en: 'Withdraw', es: 'Retirar', pt: 'Retirar' },
-  best: { en: 'Best first · up to {{room}} at once', es: 'Por afinidad · hasta {{room}} a la vez', pt: 'Por afinidade · até {{room}} de cada vez' },
+  best: {
+    en: 'Best first · up to {{room}} at once',
+    es: 'Por afinidad · hasta {{room}} a la vez',
+    pt: 'Por afinidade · até {{room}} de cada vez',
+  },
   search: { en: 'Search players', es: 'Buscar jugadores', pt: 'Procurar jogadores' },
   noMatch: { en: 'No players found.', es: 'No se han encontrado jugadores.', pt: 'Nenhum jogador encontrado.' },
   skipped: { en: 'Skipped', es: 'No se invita a', pt: 'Ficam de fora' },

@@ -3,7 +3,11 @@ import { phrases } from './translate';
 export const inviteRulesWords = phrases({
   title: { en: 'Invitation restrictions', es: 'Restricciones de invitaciones', pt: 'Restrições de convites' },
   automatic: { en: 'Auto', es: 'Auto', pt: 'Auto' },
-  autoFill: { en: 'Fill seats automatically', es: 'Cubrir plazas automáticamente', pt: 'Preencher lugares automaticamente' },
+  autoFill: {
+    en: 'Fill seats automatically',
+    es: 'Cubrir plazas automáticamente',
+    pt: 'Preencher lugares automaticamente',
+  },
   autoFillHint: {
     en: 'When a seat is freed, the waiting list and then players of that level are invited, batch by batch, from {{days}} days before the class.',
     es: 'Cuando se libera una plaza se invita por tandas a la lista de espera y después a jugadores de ese nivel, desde {{days}} días antes de la clase.',

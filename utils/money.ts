@@ -10,7 +10,11 @@ export const majorUnits = (amount: number, currency: Currency): number => amount
 function written(amount: number, currency: Currency, language: Language, style: Intl.NumberFormatOptions): string {
   const value = majorUnits(amount, currency);
   const decimals = Number.isInteger(value) ? 0 : CURRENCY_DECIMALS[currency];
-  return value.toLocaleString(LOCALES[language], { ...style, minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+  return value.toLocaleString(LOCALES[language], {
+    ...style,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
 }
 
 /** "€45.50" or "45,50 €". */

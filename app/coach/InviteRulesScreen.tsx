@@ -41,7 +41,10 @@ function RulesForm({ rules }: { rules: InviteRules }): ReactNode {
     toast(t(common.saved));
     leave();
   });
-  const inHours = (value: number): Choice<number> => ({ value, label: value ? format.duration(value * 60) : t(common.none) });
+  const inHours = (value: number): Choice<number> => ({
+    value,
+    label: value ? format.duration(value * 60) : t(common.none),
+  });
   return (
     <FormScreen title={t(words.title)} form={form}>
       <Column gap="s">
@@ -54,7 +57,12 @@ function RulesForm({ rules }: { rules: InviteRules }): ReactNode {
         <RowPanel>
           <StepperRow title={t(words.maxAtOnce)} min={1} max={SEAT_LIMITS.atOnce} {...form.bind('maxAtOnce')} />
           <StepperRow title={t(words.maxPerClass)} min={1} max={SEAT_LIMITS.perClass} {...form.bind('maxPerClass')} />
-          <StepperRow title={t(words.maxPerPlayerDay)} min={1} max={SEAT_LIMITS.perPlayerDay} {...form.bind('maxPerPlayerDay')} />
+          <StepperRow
+            title={t(words.maxPerPlayerDay)}
+            min={1}
+            max={SEAT_LIMITS.perPlayerDay}
+            {...form.bind('maxPerPlayerDay')}
+          />
         </RowPanel>
       </Section>
       <Section title={t(words.quiet)} hint={t(words.quietHint, { zone })}>
@@ -73,7 +81,12 @@ function RulesForm({ rules }: { rules: InviteRules }): ReactNode {
         />
       </Section>
       <Section title={t(words.dropOuts)}>
-        <PickOne label={t(words.cutOff)} hint={t(words.cutOffHint)} options={CUT_OFF_HOURS.map(inHours)} {...form.bind('cutOffHours')} />
+        <PickOne
+          label={t(words.cutOff)}
+          hint={t(words.cutOffHint)}
+          options={CUT_OFF_HOURS.map(inHours)}
+          {...form.bind('cutOffHours')}
+        />
       </Section>
     </FormScreen>
   );

@@ -39,12 +39,22 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
       </Column>
       {form.values.enabled && (
         <>
-          <PickOne label={t(words.currency)} options={CURRENCIES.map((value) => ({ value, label: value }))} {...form.bind('currency')} />
+          <PickOne
+            label={t(words.currency)}
+            options={CURRENCIES.map((value) => ({ value, label: value }))}
+            {...form.bind('currency')}
+          />
           <Section title={t(words.makeUps)} hint={t(words.makeUpsHint)}>
             <RowPanel>
               <SwitchRow title={t(words.whenExcused)} {...form.bind('makeUpWhenExcused')} />
               <SwitchRow title={t(words.whenCanceled)} {...form.bind('makeUpWhenCanceled')} />
-              <StepperRow title={t(words.daysToUse)} min={DAYS_STEP} max={BILLING_LIMITS.makeUpDays} step={DAYS_STEP} {...form.bind('makeUpDays')} />
+              <StepperRow
+                title={t(words.daysToUse)}
+                min={DAYS_STEP}
+                max={BILLING_LIMITS.makeUpDays}
+                step={DAYS_STEP}
+                {...form.bind('makeUpDays')}
+              />
             </RowPanel>
           </Section>
         </>

@@ -21,7 +21,11 @@ export function PaymentsScreen(): ReactNode {
     <Screen
       title={t(words.title)}
       width="form"
-      actions={live.data?.enabled && <IconButton icon="options-outline" label={t(billingFormWords.settings)} onPress={openSettings} />}
+      actions={
+        live.data?.enabled && (
+          <IconButton icon="options-outline" label={t(billingFormWords.settings)} onPress={openSettings} />
+        )
+      }
     >
       <Loaded live={live}>
         {(settings) =>

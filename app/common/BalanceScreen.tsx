@@ -24,8 +24,9 @@ export function BalanceScreen(): ReactNode {
 
 function Statement({ coachId, playerId }: { coachId: string; playerId: string }): ReactNode {
   const isCoach = useMe().id === coachId;
-  const live = mapLive(allLive(useBillingSettings(coachId), useStanding(playerId)), ([{ enabled, currency }, standing]) =>
-    enabled ? { currency, standing } : null,
+  const live = mapLive(
+    allLive(useBillingSettings(coachId), useStanding(playerId)),
+    ([{ enabled, currency }, standing]) => (enabled ? { currency, standing } : null),
   );
   return (
     <Loaded live={live}>

@@ -36,7 +36,11 @@ export function WaitingListScreen(): ReactNode {
               ))}
             </RowSection>
           ) : (
-            <Blank icon="hourglass-outline" title={t(words.emptyTitle)} body={t(words.emptyBody, { days: SEAT_LIMITS.waitingDays })} />
+            <Blank
+              icon="hourglass-outline"
+              title={t(words.emptyTitle)}
+              body={t(words.emptyBody, { days: SEAT_LIMITS.waitingDays })}
+            />
           )
         }
       </Loaded>

@@ -15,7 +15,12 @@ export type BillingParams = {
 export const billingArea: Area<BillingParams> = {
   routes: {
     Payments: { path: 'payments', title: billingWords.title, role: 'coach', screen: () => PaymentsScreen },
-    PaymentSettings: { path: 'payments/settings', title: billingFormWords.settings, role: 'coach', screen: () => PaymentSettingsScreen },
+    PaymentSettings: {
+      path: 'payments/settings',
+      title: billingFormWords.settings,
+      role: 'coach',
+      screen: () => PaymentSettingsScreen,
+    },
     Balance: { path: 'balances/:playerId', title: billingWords.balance, screen: () => BalanceScreen },
   },
   menu: [{ group: 'academy', role: 'coach', row: () => BillingMenuRow }],

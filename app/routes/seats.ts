@@ -17,9 +17,24 @@ export type SeatsParams = {
 
 export const seatsArea: Area<SeatsParams> = {
   routes: {
-    InviteRules: { path: 'invitation-restrictions', title: inviteRulesWords.title, role: 'coach', screen: () => InviteRulesScreen },
-    FillSeat: { path: 'classes/:sessionId/fill', title: invitationWords.fill, role: 'coach', screen: () => FillSeatScreen },
-    Invitation: { path: 'invitations/:invitationId', title: invitationWords.invitation, role: 'player', screen: () => InvitationScreen },
+    InviteRules: {
+      path: 'invitation-restrictions',
+      title: inviteRulesWords.title,
+      role: 'coach',
+      screen: () => InviteRulesScreen,
+    },
+    FillSeat: {
+      path: 'classes/:sessionId/fill',
+      title: invitationWords.fill,
+      role: 'coach',
+      screen: () => FillSeatScreen,
+    },
+    Invitation: {
+      path: 'invitations/:invitationId',
+      title: invitationWords.invitation,
+      role: 'player',
+      screen: () => InvitationScreen,
+    },
     WaitingList: { path: 'waiting-list', title: waitingWords.title, role: 'player', screen: () => WaitingListScreen },
   },
   menu: [

@@ -54,7 +54,11 @@ export function BalanceLists({ settings }: { settings: BillingSettings }): React
       <Loaded live={listed}>
         {(players) =>
           topic && players.length === 0 ? (
-            <Blank icon="checkmark-done-outline" title={t(topic === 'owed' ? words.nobodyOwes : words.noPackLow)} body={t(words.emptyBody)}>
+            <Blank
+              icon="checkmark-done-outline"
+              title={t(topic === 'owed' ? words.nobodyOwes : words.noPackLow)}
+              body={t(words.emptyBody)}
+            >
               <Button label={t(words.showAll)} onPress={() => setTopic(null)} />
             </Blank>
           ) : (

@@ -9,7 +9,11 @@ import { RowPanel, Section } from '../ui/Panel';
 import { Row } from '../ui/Row';
 
 /** A balance in one row, which opens it. */
-export function BalanceSection({ title, coachId, playerId }: Record<'title' | 'coachId' | 'playerId', string>): ReactNode {
+export function BalanceSection({
+  title,
+  coachId,
+  playerId,
+}: Record<'title' | 'coachId' | 'playerId', string>): ReactNode {
   const t = useT();
   const now = useNow();
   const navigation = useNavigation();

@@ -11,6 +11,11 @@ export function BillingMenuRow(): ReactNode {
   const navigation = useNavigation();
   const isOff = useBillingSettings(useMe().id).data?.enabled === false;
   return (
-    <Row icon="wallet-outline" title={t(billingWords.title)} value={isOff ? t(billingWords.off) : undefined} onPress={() => navigation.navigate('Payments')} />
+    <Row
+      icon="wallet-outline"
+      title={t(billingWords.title)}
+      value={isOff ? t(billingWords.off) : undefined}
+      onPress={() => navigation.navigate('Payments')}
+    />
   );
 }

@@ -20,7 +20,12 @@ export function LedgerActions(ledger: Omit<LedgerFormProps, 'onClose'>): ReactNo
     <>
       <Button kind="lime" icon="cash-outline" label={t(words.recordPayment)} onPress={() => setOpen('payment')} />
       <RowPanel>
-        <Row icon="repeat-outline" title={t(words.howTheyPay)} value={termsLabel(ledger.standing, t, money)} onPress={() => setOpen('terms')} />
+        <Row
+          icon="repeat-outline"
+          title={t(words.howTheyPay)}
+          value={termsLabel(ledger.standing, t, money)}
+          onPress={() => setOpen('terms')}
+        />
         <Row icon="ticket-outline" title={t(words.sellPack)} onPress={() => setOpen('pack')} />
         <Row icon="receipt-outline" title={t(words.addCharge)} onPress={() => setOpen('charge')} />
       </RowPanel>

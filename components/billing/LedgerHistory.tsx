@@ -40,7 +40,12 @@ export function LedgerHistory({ coachId, playerId }: { coachId: string; playerId
                 ))}
               </RowPanel>
               {(isGrowing || entries.length === limit) && (
-                <Button kind="link" label={t(common.showMore)} busy={isGrowing} onPress={() => setLimit(limit + PAGE)} />
+                <Button
+                  kind="link"
+                  label={t(common.showMore)}
+                  busy={isGrowing}
+                  onPress={() => setLimit(limit + PAGE)}
+                />
               )}
             </>
           ) : (
@@ -52,7 +57,11 @@ export function LedgerHistory({ coachId, playerId }: { coachId: string; playerId
   );
 }
 
-function wordsFor(entry: LedgerEntry, t: Translate, money: (amount: number) => string): Record<'title' | 'detail' | 'value', string> {
+function wordsFor(
+  entry: LedgerEntry,
+  t: Translate,
+  money: (amount: number) => string,
+): Record<'title' | 'detail' | 'value', string> {
   const plain = { detail: entry.note, value: money(entry.amount) };
   switch (entry.kind) {
     case 'class': {
@@ -90,7 +99,14 @@ function EntryRow({ entry }: { entry: LedgerEntry }): ReactNode {
       controls={
         isCoach &&
         isDeletable(entry) && (
-          <IconButton kind="bare" icon="trash-outline" tone="muted" label={`${t(common.delete)}: ${summary}`} busy={deletion.busy} onPress={remove} />
+          <IconButton
+            kind="bare"
+            icon="trash-outline"
+            tone="muted"
+            label={`${t(common.delete)}: ${summary}`}
+            busy={deletion.busy}
+            onPress={remove}
+          />
         )
       }
     />

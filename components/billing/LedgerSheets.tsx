@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { useLedgerToday, useMoneyForm, usePackForm, useTermsForm, type LedgerFormProps } from '../../hooks/useBillingForms';
+import {
+  useLedgerToday,
+  useMoneyForm,
+  usePackForm,
+  useTermsForm,
+  type LedgerFormProps,
+} from '../../hooks/useBillingForms';
 import { useT } from '../../hooks/useT';
 import { billingWords, planNames } from '../../i18n/billing';
 import { billingFormWords as words, planHints } from '../../i18n/billingForms';
@@ -33,7 +39,11 @@ export function TermsSheet(props: LedgerFormProps): ReactNode {
       />
       {plan === 'month' && <MoneyBox label={t(words.monthPrice)} currency={currency} {...form.bind('monthPrice')} />}
       {(plan === 'month' || plan === 'class') && (
-        <MoneyBox label={t(plan === 'month' ? words.extraPrice : words.classPrice)} currency={currency} {...form.bind('classPrice')} />
+        <MoneyBox
+          label={t(plan === 'month' ? words.extraPrice : words.classPrice)}
+          currency={currency}
+          {...form.bind('classPrice')}
+        />
       )}
       <PastDateBox label={t(words.from)} {...form.bind('date')} />
     </FormSheet>
@@ -54,7 +64,9 @@ export function PackSheet(props: LedgerFormProps): ReactNode {
         <SwitchRow title={t(words.paid)} {...form.bind('paid')} />
         <SwitchRow title={t(words.expires)} {...form.bind('expires')} />
       </RowPanel>
-      {form.values.expires && <WhenBox mode="date" label={t(words.lastDay)} min={form.values.date} {...form.bind('lastDay')} />}
+      {form.values.expires && (
+        <WhenBox mode="date" label={t(words.lastDay)} min={form.values.date} {...form.bind('lastDay')} />
+      )}
     </FormSheet>
   );
 }
@@ -66,7 +78,13 @@ export function MoneySheet({ kind, ...props }: LedgerFormProps & { kind: 'paymen
   return (
     <FormSheet title={t(title)} form={form} onClose={props.onClose}>
       <Line gap="m" top>
-        <MoneyBox grow label={t(words.amount)} currency={props.currency} {...form.bind('amount')} onSubmitEditing={form.submit} />
+        <MoneyBox
+          grow
+          label={t(words.amount)}
+          currency={props.currency}
+          {...form.bind('amount')}
+          onSubmitEditing={form.submit}
+        />
         <PastDateBox grow label={t(words.date)} {...form.bind('date')} />
       </Line>
       <TextBox label={t(words.note)} hint={t(words.noteHint)} {...form.bind('note')} onSubmitEditing={form.submit} />

@@ -10,7 +10,9 @@ import { BalanceSection } from './BalanceSection';
 export function MyBalances(): ReactNode {
   const { data: balances = [] } = useMyBalances();
   const { data: links = [] } = useMyCoaches();
-  return links.filter((link) => balances.some(({ id }) => id === link.id)).map((link) => <MyBalance key={link.id} link={link} />);
+  return links
+    .filter((link) => balances.some(({ id }) => id === link.id))
+    .map((link) => <MyBalance key={link.id} link={link} />);
 }
 
 function MyBalance({ link: { id, coachId, coachName } }: { link: CoachLink }): ReactNode {

@@ -32,12 +32,21 @@ export function ExcludedPlayers({ value, onChange, error }: Binding<string[]>): 
         />
       </RowPanel>
       {choosing && (
-        <Sheet title={t(words.excluded)} onClose={close} footer={<Button kind="lime" label={t(common.done)} onPress={close} />}>
+        <Sheet
+          title={t(words.excluded)}
+          onClose={close}
+          footer={<Button kind="lime" label={t(common.done)} onPress={close} />}
+        >
           <Loaded live={roster} compact>
             {(players) => (
               <NameList people={players}>
                 {({ id, name }) => (
-                  <CheckRow key={id} title={name} value={value.includes(id)} onChange={() => onChange(toggled(value, id))} />
+                  <CheckRow
+                    key={id}
+                    title={name}
+                    value={value.includes(id)}
+                    onChange={() => onChange(toggled(value, id))}
+                  />
                 )}
               </NameList>
             )}

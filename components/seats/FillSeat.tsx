@@ -43,7 +43,10 @@ function FreeSeats({ session }: { session: Session }): ReactNode {
       <Row
         icon={search ? 'flash-outline' : 'person-add-outline'}
         title={t(invitationWords.fill)}
-        subtitle={dotted(t(invitationWords.seatsFree, { count: freeSeats(session) }), search && t(invitationWords.searching))}
+        subtitle={dotted(
+          t(invitationWords.seatsFree, { count: freeSeats(session) }),
+          search && t(invitationWords.searching),
+        )}
         onPress={() => navigation.navigate('FillSeat', { sessionId: session.id })}
       />
     </RowPanel>

@@ -57,7 +57,10 @@ export function InvitationCard({ invitation, main }: { invitation: SeatInvitatio
         </>
       )}
       {state === 'accepted' && (
-        <Button label={t(attendanceWords.openClass)} onPress={() => navigation.navigate('ClassDetail', { sessionId })} />
+        <Button
+          label={t(attendanceWords.openClass)}
+          onPress={() => navigation.navigate('ClassDetail', { sessionId })}
+        />
       )}
     </Panel>
   );

@@ -45,7 +45,12 @@ export function MyWaitingPlaces(): ReactNode {
   return (
     <RowSection title={t(waitingWords.mine)}>
       {places.map((place) => (
-        <WaitingRow key={place.id} place={place} title={format.dayTime(place.start)} subtitle={dotted(place.title, place.place)} />
+        <WaitingRow
+          key={place.id}
+          place={place}
+          title={format.dayTime(place.start)}
+          subtitle={dotted(place.title, place.place)}
+        />
       ))}
     </RowSection>
   );

@@ -19,7 +19,11 @@ interface NameListProps<T> {
 const PAGE = 30;
 
 /** A card with a row a person, which stays short however long the roster is. */
-export function NameList<T extends { name: string }>({ people, shownAtFirst = 8, children }: NameListProps<T>): ReactNode {
+export function NameList<T extends { name: string }>({
+  people,
+  shownAtFirst = 8,
+  children,
+}: NameListProps<T>): ReactNode {
   const t = useT();
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(shownAtFirst);
@@ -30,7 +34,11 @@ export function NameList<T extends { name: string }>({ people, shownAtFirst = 8,
       {(people.length > shownAtFirst || search !== '') && (
         <SearchBox label={t(invitationWords.search)} value={search} onChange={setSearch} />
       )}
-      {found.length > 0 ? <RowPanel>{found.slice(0, shown).map(children)}</RowPanel> : <Note text={t(invitationWords.noMatch)} />}
+      {found.length > 0 ? (
+        <RowPanel>{found.slice(0, shown).map(children)}</RowPanel>
+      ) : (
+        <Note text={t(invitationWords.noMatch)} />
+      )}
       {found.length > shown && <Button kind="link" label={t(common.showMore)} onPress={() => setShown(shown + PAGE)} />}
     </>
   );

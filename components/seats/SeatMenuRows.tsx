@@ -23,5 +23,7 @@ export function InviteRulesMenuRow(): ReactNode {
 export function WaitingListMenuRow(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
-  return <Row icon="hourglass-outline" title={t(waitingWords.title)} onPress={() => navigation.navigate('WaitingList')} />;
+  return (
+    <Row icon="hourglass-outline" title={t(waitingWords.title)} onPress={() => navigation.navigate('WaitingList')} />
+  );
 }

@@ -51,7 +51,17 @@ export function DropOutRow({ dropOut, title, subtitle }: Naming & { dropOut: Dro
 }
 
 /** A cross that asks before it acts. */
-function Dismiss({ label, action, busy, run }: { label: string; action: string; busy: boolean; run(): unknown }): ReactNode {
+function Dismiss({
+  label,
+  action,
+  busy,
+  run,
+}: {
+  label: string;
+  action: string;
+  busy: boolean;
+  run(): unknown;
+}): ReactNode {
   const confirm = async (): Promise<unknown> => (await askFirst({ title: label, action })) && run();
   return <IconButton kind="bare" icon="close" tone="muted" label={label} busy={busy} onPress={confirm} />;
 }

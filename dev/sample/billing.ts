@@ -44,15 +44,20 @@ export function addBilling(academy: Academy): void {
     if (classes.length === 0) return;
 
     const plan = cycled(PLANS, index);
-    const terms = { plan, monthPrice: plan === 'month' ? PRICES.month : 0, classPrice: plan === 'pack' ? 0 : PRICES.class };
+    const terms = {
+      plan,
+      monthPrice: plan === 'month' ? PRICES.month : 0,
+      classPrice: plan === 'pack' ? 0 : PRICES.class,
+    };
     const charges = chargesOf(payer, plan, classes, first, today);
     const lines: LedgerEntry[] = [
       { ...lineOn(payer, `${playerId}-terms`, first), kind: 'terms', terms },
       ...classes,
       ...(plan === 'class' ? [] : charges),
-      ...(index % 4 === 0 ? charges.slice(0, -1) : charges).map(
-        ({ id, date, amount }): LedgerEntry => ({ ...lineOn(payer, `${id}-paid`, date, amount), kind: 'payment' }),
-      ),
+      ...(index % 4 === 0 ? charges.slice(0, -1) : charges).map(({ id, date, amount }): LedgerEntry => ({
+        ...lineOn(payer, `${id}-paid`, date, amount),
+        kind: 'payment',
+      })),
     ];
     const { standing, checkpoint, entries } = settle(checkpointBefore(null, 0), lines, now);
     const nextFeeAt = plan === 'month' ? monthSpan(today, zone).end : null;

@@ -34,8 +34,8 @@ export interface SeatFacts {
   recent: SeatInvitation[];
   /** By account id. */
   times: Map<string, PlayerTimes>;
-  /** Accounts that are suspended or lack consent. */
-  inactiveUserIds: Set<string>;
+  /** Players whom no notice would reach, for a cause that only the server knows. */
+  unreachableIds: Set<string>;
   /** Players who are owed a make-up that is good for this class. */
   makeUpIds: Set<string>;
 }
@@ -79,7 +79,7 @@ function assessor(facts: SeatFacts, arrivesAt: Instant): (player: Player) => Ass
       invited: sent.some((invitation) => awaitsAnswer(invitation, now)),
       declined: sent.some(({ status }) => status === 'declined') && !place,
       excluded: rules.excludedPlayerIds.includes(player.id),
-      unreachable: !isReachable(player) || facts.inactiveUserIds.has(player.userId ?? ''),
+      unreachable: !isReachable(player) || facts.unreachableIds.has(player.id),
       unavailable: fit === 'unavailable',
       dayLimit: askedAt.filter((at) => dateOf(at, zone) === day).length >= rules.maxPerPlayerDay,
     });

@@ -34,7 +34,8 @@ export const awaitsAnswer = ({ status, expiresAt }: SeatInvitation, now: Instant
 /** Of each class's latest invitation, those to answer, and then those whose seat went within the time to answer. */
 export function currentInvitations(invitations: SeatInvitation[], now: Instant): SeatInvitation[] {
   const latest = invitations.filter(
-    ({ sessionId, createdAt }) => !invitations.some((other) => other.sessionId === sessionId && other.createdAt > createdAt),
+    ({ sessionId, createdAt }) =>
+      !invitations.some((other) => other.sessionId === sessionId && other.createdAt > createdAt),
   );
   return [
     ...latest.filter((invitation) => invitationState(invitation, now) === 'open'),

@@ -21,8 +21,7 @@ export const remindOfBalance: Handler<typeof billingCalls.remindOfBalance> = ({ 
       tx.get('balances', playerId),
       quietHoursOf(tx, me.id),
     ]);
-    if (!balance || !needsReminder(balance, topic, tx.now))
-      throw refusal(billingRefusals, 'nothingToRemind');
+    if (!balance || !needsReminder(balance, topic, tx.now)) throw refusal(billingRefusals, 'nothingToRemind');
     if (!isReachable(player)) throw refusal(billingRefusals, 'unreachable');
     if ((await spend(tx, `balance/${playerId}/${topic}`, { most: 1, per: DAY })) > 0)
       throw refusal(billingRefusals, 'remindedLately', { name: player.name });

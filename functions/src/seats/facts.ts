@@ -39,7 +39,7 @@ export async function loadFacts(
     ...{ now, session, players, rules, levels, waiting, sent, recent, times },
     zone: coach.zone,
     coachName: coach.name,
-    inactiveUserIds: new Set(accounts.filter(({ status }) => status !== 'active').map((account) => account.id)),
+    unreachableIds: new Set(accounts.flatMap(({ status, playerIds }) => (status === 'active' ? [] : playerIds))),
     makeUpIds: new Set(),
   };
 }
