@@ -14,7 +14,11 @@ const payer = { coachId: 'coach', playerId: 'ana', zone: 'Europe/Madrid' };
 const date = (day) => addDays('2027-01-01', day);
 const evening = (day) => instantAt(date(day), '18:00', payer.zone);
 
-const terms = (day, plan) => ({ ...lineOn(payer, `terms-${day}`, date(day)), kind: 'terms', terms: { plan, monthPrice: 6000, classPrice: 2000 } });
+const terms = (day, plan) => ({
+  ...lineOn(payer, `terms-${day}`, date(day)),
+  kind: 'terms',
+  terms: { plan, monthPrice: 6000, classPrice: 2000 },
+});
 const pack = (day, classes, expiresOn) => ({
   ...lineOn(payer, `pack-${day}`, date(day), 10_000),
   ...{ kind: 'pack', classes, expiresAt: expiresOn ? evening(expiresOn) : null },
@@ -50,7 +54,7 @@ describe('money', () => {
     ['1,234.50', 123_450],
     ['1 234,50', 123_450],
     ['25.000', 2_500_000],
-    ...['', 'abc', '-5', '4,5,0', '1.234.50', '0.505', '1234.567', '1e3', '45 50'].map((typed) => [typed, null]),
+    ...['', 'abc', '-5', '4,5,0', '1.234.50', '0.505', '1234.567', '1e3', '45 50', '45 mil', '45€50'].map((typed) => [typed, null]),
   ])('"%s" is %s cents', (typed, cents) => {
     expect(parseMoney(typed, 'EUR')).toBe(cents);
   });
@@ -60,7 +64,11 @@ describe('money', () => {
   });
 
   test("is written the reader's way", () => {
-    expect([formatMoney(4550, 'EUR', 'en'), formatMoney(4550, 'EUR', 'es'), formatMoney(6000, 'EUR', 'en')]).toEqual(['€45.50', '45,50\u00a0€', '€60']);
+    expect([formatMoney(4550, 'EUR', 'en'), formatMoney(4550, 'EUR', 'es'), formatMoney(6000, 'EUR', 'en')]).toEqual([
+      '€45.50',
+      '45,50\u00a0€',
+      '€60',
+    ]);
   });
 
   test('whatever is shown reads back as the same amount', () => {
@@ -69,13 +77,18 @@ describe('money', () => {
       expect(parseMoney(typedMoney(amount, currency, language), currency)).toBe(amount);
     };
     const amounts = fc.integer({ min: 1, max: BILLING_LIMITS.amount });
-    fc.assert(fc.property(amounts, fc.constantFrom(...CURRENCIES), fc.constantFrom(...LANGUAGES), check), { seed: 10, numRuns: 500 });
+    fc.assert(fc.property(amounts, fc.constantFrom(...CURRENCIES), fc.constantFrom(...LANGUAGES), check), {
+      seed: 10,
+      numRuns: 500,
+    });
   });
 });
 
 describe('a pack', () => {
   test('is used by present, late and absent, and not by excused, canceled or unmarked', () => {
-    const seats = ['present', 'late', 'absent', 'excused', 'canceled', 'unmarked'].map((outcome, day) => seat(day, outcome));
+    const seats = ['present', 'late', 'absent', 'excused', 'canceled', 'unmarked'].map((outcome, day) =>
+      seat(day, outcome),
+    );
     const { standing } = settled([pack(0, 10), ...seats]);
     expect(standing).toMatchObject({ plan: 'pack', owed: 10_000, packs: [{ left: 7 }], makeUps: [] });
   });
@@ -105,22 +118,34 @@ describe('a make-up', () => {
   const guest = { guest: true };
 
   test('is earned by month only, and only where the policy says so', () => {
-    expect(effects(monthly, seat(1, 'excused'), seat(2, 'canceled'), seat(3, 'absent'))).toEqual(['makeUpEarned', 'makeUpEarned', 'month']);
+    expect(effects(monthly, seat(1, 'excused'), seat(2, 'canceled'), seat(3, 'absent'))).toEqual([
+      'makeUpEarned',
+      'makeUpEarned',
+      'month',
+    ]);
     const policy = { makeUpWhenExcused: false, makeUpWhenCanceled: false };
     expect(effects(monthly, seat(1, 'excused', { policy }), seat(2, 'canceled', { policy }))).toEqual(['none', 'none']);
     expect(effects(terms(0, 'class'), seat(1, 'excused'), seat(2, 'late'))).toEqual(['none', 'charged']);
   });
 
   test("is spent once, on a seat in another class and not on the player's own", () => {
-    expect(effects(monthly, seat(1, 'excused'), seat(2, 'present'), seat(3, 'unmarked', guest), seat(4, 'present', guest))).toEqual(['makeUpEarned', 'month', 'makeUpSpent', 'charged']);
+    expect(
+      effects(monthly, seat(1, 'excused'), seat(2, 'present'), seat(3, 'unmarked', guest), seat(4, 'present', guest)),
+    ).toEqual(['makeUpEarned', 'month', 'makeUpSpent', 'charged']);
   });
 
   test('lasts for 30 days after the missed class', () => {
-    expect([31, 32].map((day) => effects(monthly, seat(1, 'excused'), seat(day, 'present', guest))[1])).toEqual(['makeUpSpent', 'charged']);
+    expect([31, 32].map((day) => effects(monthly, seat(1, 'excused'), seat(day, 'present', guest))[1])).toEqual([
+      'makeUpSpent',
+      'charged',
+    ]);
   });
 
   test('can be spent before the class that will be missed', () => {
-    expect(effects(monthly, seat(9, 'excused', { markedOn: 2 }), seat(5, 'present', guest))).toEqual(['makeUpEarned', 'makeUpSpent']);
+    expect(effects(monthly, seat(9, 'excused', { markedOn: 2 }), seat(5, 'present', guest))).toEqual([
+      'makeUpEarned',
+      'makeUpSpent',
+    ]);
   });
 
   test('is kept, and not doubled, when the make-up class is canceled', () => {
@@ -129,14 +154,20 @@ describe('a make-up', () => {
 });
 
 test('a fee falls on the first day and then on each 1st', () => {
-  expect(feesBetween(payer, '2027-01-31', '2027-03-01', 6000).map((fee) => fee.date)).toEqual(['2027-01-31', '2027-02-01', '2027-03-01']);
+  expect(feesBetween(payer, '2027-01-31', '2027-03-01', 6000).map((fee) => fee.date)).toEqual([
+    '2027-01-31',
+    '2027-02-01',
+    '2027-03-01',
+  ]);
 });
 
 test('changes in any order, replayed from checkpoints, give the balance of the whole ledger', () => {
   const day = fc.integer({ min: 0, max: 20 }).map((week) => week * 7);
   const line = fc.oneof(
     fc.tuple(day, fc.constantFrom(...PLANS)).map(([on, plan]) => terms(on, plan)),
-    fc.tuple(day, fc.integer({ min: 1, max: 4 }), fc.boolean()).map(([on, size, ends]) => pack(on, size, ends && on + 40)),
+    fc
+      .tuple(day, fc.integer({ min: 1, max: 4 }), fc.boolean())
+      .map(([on, size, ends]) => pack(on, size, ends && on + 40)),
     {
       weight: 6,
       arbitrary: fc
@@ -144,7 +175,13 @@ test('changes in any order, replayed from checkpoints, give the balance of the w
         .map(([on, outcome, guest, markedOn]) => seat(on, outcome, { guest, markedOn })),
     },
   );
-  const shown = (standing, now) => [standing.plan, standing.owed, standing.uncovered, classesLeft(standing, now), makeUpsLeft(standing, now)];
+  const shown = (standing, now) => [
+    standing.plan,
+    standing.owed,
+    standing.uncovered,
+    classesLeft(standing, now),
+    makeUpsLeft(standing, now),
+  ];
 
   function check(changes) {
     const ledger = new Map();
@@ -156,7 +193,9 @@ test('changes in any order, replayed from checkpoints, give the balance of the w
       const recent = [...ledger.values()].filter(({ at }) => at >= from.at);
       const { standing, checkpoint } = settle(from, recent, evening(today));
       balance = { ...standing, checkpoint };
-      expect(shown(balance, evening(today))).toEqual(shown(settled([...ledger.values()].reverse()).standing, evening(today)));
+      expect(shown(balance, evening(today))).toEqual(
+        shown(settled([...ledger.values()].reverse()).standing, evening(today)),
+      );
     });
   }
   fc.assert(fc.property(fc.array(line, { minLength: 20, maxLength: 40 }), check), { seed: 10 });

@@ -12,9 +12,18 @@ const at = (dateTime) => instantAt(dateTime.slice(0, 10), dateTime.slice(11), zo
 const now = at('2027-02-08 10:00');
 const start = at('2027-02-10 18:00');
 
-const player = (id, more = {}) => newPlayer({ id, name: id, coachId: 'coach', userId: id, joinedAt: 0, levelId: 'middle', ...more });
-const session = (more = {}) => newSession({ id: 'class', coachId: 'coach', title: 'Lobs', start, levelId: 'middle', ...more });
-const invitation = (playerId, more = {}) => ({ playerId, status: 'open', createdAt: now, arrivesAt: now, expiresAt: now + HOUR, ...more });
+const player = (id, more = {}) =>
+  newPlayer({ id, name: id, coachId: 'coach', userId: id, joinedAt: 0, levelId: 'middle', ...more });
+const session = (more = {}) =>
+  newSession({ id: 'class', coachId: 'coach', title: 'Lobs', start, levelId: 'middle', ...more });
+const invitation = (playerId, more = {}) => ({
+  playerId,
+  status: 'open',
+  createdAt: now,
+  arrivesAt: now,
+  expiresAt: now + HOUR,
+  ...more,
+});
 
 const plan = ({ rules = {}, ...facts } = {}) =>
   planFrom({
@@ -108,7 +117,7 @@ describe('the ranking', () => {
     });
   });
 
-  test("counts a held invitation against the day on which it arrives", () => {
+  test('counts a held invitation against the day on which it arrives', () => {
     const facts = { players: [player('ana')], rules: { maxPerPlayerDay: 1 }, recent: [invitation('ana')] };
     expect(plan({ ...facts, now: at('2027-02-08 21:00') }).candidates).toHaveLength(0);
     expect(plan({ ...facts, now: at('2027-02-08 23:00') }).candidates).toHaveLength(1);
@@ -125,7 +134,10 @@ describe('the ranking', () => {
   });
 
   test('ends the time to answer when the class starts', () => {
-    expect(plan({ now: start - 3 * HOUR, rules: { answerMinutes: 360 } })).toMatchObject({ obstacle: null, expiresAt: start });
+    expect(plan({ now: start - 3 * HOUR, rules: { answerMinutes: 360 } })).toMatchObject({
+      obstacle: null,
+      expiresAt: start,
+    });
   });
 
   test('a batch is the waiting list alone, and after it only the level of the class', () => {
@@ -161,5 +173,8 @@ test('Home shows what can be answered, then seats just taken, and never a held i
     { sessionId: 'held', arrivesAt: now + 1 },
     { sessionId: 'expired', expiresAt: now },
   ].map((more) => invitation('ana', more));
-  expect(currentInvitations(invitations, now).map(({ sessionId, status }) => `${sessionId} ${status}`)).toEqual(['again open', 'gone taken']);
+  expect(currentInvitations(invitations, now).map(({ sessionId, status }) => `${sessionId} ${status}`)).toEqual([
+    'again open',
+    'gone taken',
+  ]);
 });

@@ -7,7 +7,9 @@ import { addCoach, addSession, addStudent, madrid, setClock } from '../support/w
 const field = (page, label) => page.getByLabel(label, { exact: true });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 
-test('a coach sells a pack, marks a class, reminds and is paid; by month, a drop-out earns a make-up', async ({ open }) => {
+test('a coach sells a pack, marks a class, reminds and is paid; by month, a drop-out earns a make-up', async ({
+  open,
+}) => {
   await setClock(madrid('2027-02-08 12:00'));
   const coach = await addCoach({ notifyPush: false });
   const { account: ana, player } = await addStudent(coach, { notifyPush: false });
@@ -42,7 +44,11 @@ test('a coach sells a pack, marks a class, reminds and is paid; by month, a drop
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto(`/classes/${past.id}/attendance`);
-  for (const [mark, left] of [['Present', 2], ['Excused', 3], ['Absent', 2]]) {
+  for (const [mark, left] of [
+    ['Present', 2],
+    ['Excused', 3],
+    ['Absent', 2],
+  ]) {
     await choose(page, mark);
     await expect(text(anasPage, `${left} classes left`)).toBeVisible();
   }

@@ -7,7 +7,9 @@ import { addCoach, addLevel, addPlayer, addSession, addStudent, db, madrid, setC
 
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
 
-test('acceptance 11: an invitation sent at 23:00, in quiet hours from 22 to 08, is pushed at 08:00', async ({ open }) => {
+test('acceptance 11: an invitation sent at 23:00, in quiet hours from 22 to 08, is pushed at 08:00', async ({
+  open,
+}) => {
   await setClock(madrid('2027-02-08 23:00'));
   const coach = await addCoach();
   const { account: ana } = await addStudent(coach);
@@ -54,10 +56,17 @@ test('a seat is refilled from the waiting list with no action by the coach', asy
   await restrict(coach, { autoFill: true });
   const levelId = (await addLevel(coach)).id;
   const [ana, ines] = await Promise.all(
-    ['Ana García', 'Inês Gonçalves', 'Elena Vidal'].map((name) => addStudent(coach, { name, notifyPush: false }, { levelId })),
+    ['Ana García', 'Inês Gonçalves', 'Elena Vidal'].map((name) =>
+      addStudent(coach, { name, notifyPush: false }, { levelId }),
+    ),
   );
   const regular = await addPlayer(coach);
-  const session = await addSession(coach, { start: madrid('2027-02-10 18:00'), levelId, capacity: 2, playerIds: [regular.id, ana.player.id] });
+  const session = await addSession(coach, {
+    start: madrid('2027-02-10 18:00'),
+    levelId,
+    capacity: 2,
+    playerIds: [regular.id, ana.player.id],
+  });
   const [anasPage, inesPage] = await Promise.all([open(ana.account), open(ines.account, '/waiting-list')]);
 
   await press(inesPage, 'Wait for Net play · Wed 10 Feb, 18:00');
@@ -86,7 +95,9 @@ test('a seat is refilled from the waiting list with no action by the coach', asy
   expect(await invitationsTo(session)).toHaveLength(1);
 });
 
-test('the coach frees a seat, a player with no app takes it by email, and the other sees "Seat taken"', async ({ open }) => {
+test('the coach frees a seat, a player with no app takes it by email, and the other sees "Seat taken"', async ({
+  open,
+}) => {
   await setClock(madrid('2027-02-08 10:00'));
   const coach = await addCoach();
   const [leaver, hugo, { account: ana }] = await Promise.all([

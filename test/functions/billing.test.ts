@@ -26,10 +26,12 @@ beforeEach(async () => {
 });
 afterAll(() => setClock());
 
-const book = (name, input, caller = coach) => callHere(caller, name, { playerId: player.id, date: '2027-02-01', ...input });
+const book = (name, input, caller = coach) =>
+  callHere(caller, name, { playerId: player.id, date: '2027-02-01', ...input });
 const balance = () => db.get('balances', player.id);
 const ledger = () => db.find(ledgerOf(coach.id, player.id, 0));
-const classOn = (day, more = {}) => addSession(coach, { start: madrid(`2027-02-${day} 18:00`), playerIds: [player.id], ...more });
+const classOn = (day, more = {}) =>
+  addSession(coach, { start: madrid(`2027-02-${day} 18:00`), playerIds: [player.id], ...more });
 const mark = (session, status) => put('marks', newMark(session, player.id, status, session.end));
 const deliver = async (after) => countMark.run({ before: null, after, parentId: '' }, await contextHere());
 const becomes = (expected) => eventually(async () => expect(await balance()).toMatchObject(expected));
@@ -82,7 +84,10 @@ test('any order of marks, corrections and repeated events gives the same balance
   }
   const steps = fc.array(step, { minLength: 4, maxLength: 6 });
   for (const plan of ['pack', 'class', 'month'])
-    await fc.assert(fc.asyncProperty(steps, (some) => check(some, plan)), { seed: 10, numRuns: 2, endOnFailure: true });
+    await fc.assert(
+      fc.asyncProperty(steps, (some) => check(some, plan)),
+      { seed: 10, numRuns: 2, endOnFailure: true },
+    );
 });
 
 test('a cancellation earns a make-up that a seat in another class spends, but ending a series earns none', async () => {
@@ -100,14 +105,20 @@ test('a cancellation earns a make-up that a seat in another class spends, but en
   expect(await balance()).toMatchObject(earned);
 
   const other = await classOn('16', { playerIds: [] });
-  await callHere(coach, 'updateClass', { sessionId: other.id, scope: 'one', changes: { addPlayerIds: [player.id] }, skipClashes: false });
+  await callHere(coach, 'updateClass', {
+    sessionId: other.id,
+    scope: 'one',
+    changes: { addPlayerIds: [player.id] },
+    skipClashes: false,
+  });
   await becomes({ makeUps: [], owed: 6000 });
   await callHere(coach, 'dropOut', { sessionIds: [other.id], playerId: player.id });
   await becomes(earned);
 });
 
 test('a month is charged once, at the price of its day, until the player leaves', async () => {
-  const fees = async () => (await ledger()).filter(({ kind }) => kind === 'fee').map(({ date, amount }) => `${date} ${amount}`);
+  const fees = async () =>
+    (await ledger()).filter(({ kind }) => kind === 'fee').map(({ date, amount }) => `${date} ${amount}`);
   async function night(date) {
     await setClock(madrid(`${date} 03:00`));
     await chargeDueFees(await contextHere());
@@ -168,7 +179,13 @@ test("bad input and other people's ids are refused", async () => {
 
   const [rival, { account }] = await Promise.all([addCoach(), addStudent(coach)]);
   await callHere(rival, 'saveBillingSettings', ON);
-  const calls = { setTerms: MONTHLY, sellPack: PACK, recordMoney: payment, deleteLedgerEntry: { entryId }, remindOfBalance: { topic: 'owed' } };
+  const calls = {
+    setTerms: MONTHLY,
+    sellPack: PACK,
+    recordMoney: payment,
+    deleteLedgerEntry: { entryId },
+    remindOfBalance: { topic: 'owed' },
+  };
   for (const [name, input] of Object.entries(calls)) {
     await refusedAs(book(name, input, rival), 'notFound');
     await refusedAs(book(name, input, account), 'notAllowed');

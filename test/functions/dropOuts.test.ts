@@ -12,10 +12,13 @@ beforeEach(async () => {
 });
 afterAll(() => setClock());
 
-const anasClass = (start, more = {}) => addSession(coach, { start: madrid(start), playerIds: [ana.player.id], ...more });
+const anasClass = (start, more = {}) =>
+  addSession(coach, { start: madrid(start), playerIds: [ana.player.id], ...more });
 const idIn = (session, player = ana.player) => markId(session.id, player.id);
-const dropOut = (caller, sessions, more = {}) => callHere(caller, 'dropOut', { sessionIds: sessions.map(({ id }) => id), ...more });
-const edit = (session, changes) => callHere(coach, 'updateClass', { sessionId: session.id, scope: 'one', changes, skipClashes: false });
+const dropOut = (caller, sessions, more = {}) =>
+  callHere(caller, 'dropOut', { sessionIds: sessions.map(({ id }) => id), ...more });
+const edit = (session, changes) =>
+  callHere(coach, 'updateClass', { sessionId: session.id, scope: 'one', changes, skipClashes: false });
 const refusedAs = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 test("a drop-out is excused or absent by each coach's cut-off, and each coach is told once", async () => {
@@ -64,21 +67,30 @@ test("nobody frees or restores another's seat, or one in a class that has starte
   const outsiders = [(await addStudent(coach)).account, await addCoach()];
   for (const outsider of outsiders) {
     await refusedAs(dropOut(outsider, [session], { playerId: ana.player.id }), 'notFound');
-    await refusedAs(callHere(outsider, 'previewDropOut', { sessionIds: [session.id], playerId: ana.player.id }), 'notFound');
+    await refusedAs(
+      callHere(outsider, 'previewDropOut', { sessionIds: [session.id], playerId: ana.player.id }),
+      'notFound',
+    );
   }
   await refusedAs(dropOut(ana.account, [session, started]), 'notUpcoming');
   expect(await db.get('sessions', session.id)).toMatchObject({ playerIds: [ana.player.id] });
 
   await dropOut(ana.account, [session]);
-  for (const outsider of outsiders) await refusedAs(callHere(outsider, 'undoDropOut', { dropOutId: idIn(session) }), 'notFound');
+  for (const outsider of outsiders)
+    await refusedAs(callHere(outsider, 'undoDropOut', { dropOutId: idIn(session) }), 'notFound');
 });
 
 test("a reminder's link says how it will count, and frees the seat only when its button is pressed", async () => {
   const bruno = await addMailedPlayer(coach);
-  const session = await addSession(coach, { title: '<b>Lobs</b>', start: madrid('2027-02-08 18:00'), playerIds: [bruno.id] });
+  const session = await addSession(coach, {
+    title: '<b>Lobs</b>',
+    start: madrid('2027-02-08 18:00'),
+    playerIds: [bruno.id],
+  });
   await sendReminders();
   const link = await pageLinkTo(bruno, /Lobs/);
-  const pressing = async (action) => (await fetch(link, { method: 'POST', body: new URLSearchParams({ action }) })).text();
+  const pressing = async (action) =>
+    (await fetch(link, { method: 'POST', body: new URLSearchParams({ action }) })).text();
 
   expect(await (await fetch(link)).text()).toMatch(/&lt;b&gt;Lobs.*counts as absent/s);
   expect(await pressing('excused')).toContain('Nothing was changed');

@@ -13,10 +13,17 @@ beforeEach(async () => {
 });
 afterAll(() => setClock());
 
-const students = (count) => Promise.all(Array.from({ length: count }, (_, index) => addStudent(coach, { name: `Player ${index}` })));
-const invite = (...invited) => callHere(coach, 'sendInvitations', { sessionId: session.id, playerIds: invited.map((one) => (one.player ?? one).id) });
-const statuses = async () => (await invitationsTo(session)).map(({ playerName, status }) => `${playerName} ${status}`).sort();
-const edit = (changes) => callHere(coach, 'updateClass', { sessionId: session.id, scope: 'one', changes, skipClashes: false });
+const students = (count) =>
+  Promise.all(Array.from({ length: count }, (_, index) => addStudent(coach, { name: `Player ${index}` })));
+const invite = (...invited) =>
+  callHere(coach, 'sendInvitations', {
+    sessionId: session.id,
+    playerIds: invited.map((one) => (one.player ?? one).id),
+  });
+const statuses = async () =>
+  (await invitationsTo(session)).map(({ playerName, status }) => `${playerName} ${status}`).sort();
+const edit = (changes) =>
+  callHere(coach, 'updateClass', { sessionId: session.id, scope: 'one', changes, skipClashes: false });
 const refusedAs = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 
 async function answer({ account, player }, accept = true) {
@@ -31,7 +38,10 @@ describe('quiet hours', () => {
     const pushCounts = () => Promise.all(invited.map(async ({ account }) => (await pushesTo(account)).length));
     for (const [index, time] of ['27 21:59', '27 22:00', '27 23:00', '28 00:30'].entries()) {
       await setClock(madrid(`2027-03-${time}`));
-      expect(await invite(invited[index])).toEqual({ count: 1, heldUntil: index ? Date.parse('2027-03-28T06:00Z') : null });
+      expect(await invite(invited[index])).toEqual({
+        count: 1,
+        heldUntil: index ? Date.parse('2027-03-28T06:00Z') : null,
+      });
       if (index === 0) await pushTo(invited[0].account, /A seat has opened/);
     }
 
@@ -103,7 +113,10 @@ test("nobody plans, sends, withdraws or answers another's invitations", async ()
   const [{ id: invitationId }] = await invitationsTo(session);
   await refusedAs(invite(await addMailedPlayer(rival)), 'notFound');
   await refusedAs(callHere(rival, 'planInvitations', { sessionId: session.id }), 'notFound');
-  await refusedAs(callHere(rival, 'sendInvitations', { sessionId: session.id, playerIds: [classmate.player.id] }), 'notFound');
+  await refusedAs(
+    callHere(rival, 'sendInvitations', { sessionId: session.id, playerIds: [classmate.player.id] }),
+    'notFound',
+  );
   await refusedAs(callHere(rival, 'withdrawInvitation', { invitationId }), 'notFound');
   await refusedAs(callHere(classmate.account, 'answerInvitation', { invitationId, accept: true }), 'notFound');
   await refusedAs(callHere(ana.account, 'planInvitations', { sessionId: session.id }), 'notAllowed');

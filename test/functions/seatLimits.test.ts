@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { grouped, unique } from '../../domain/lists';
+import { grouped, unique, without } from '../../domain/lists';
 import { recordsNaming } from '../../domain/queries/core';
 import { dateOf, timeOf } from '../../domain/time';
 import { fillDueSeats } from '../../functions/src/seats/autoFill';
-import { HOUR } from '../../types/basics';
+import { HOUR, MINUTE } from '../../types/basics';
 import { callHere, contextHere } from '../support/inProcess';
 import { restrict } from '../support/seats';
 import { addCoach, addSession, addStudent, db, MADRID, madrid, setClock } from '../support/world';
@@ -14,10 +14,12 @@ const SILENT = { notifyEmail: false, notifyPush: false };
 afterAll(() => setClock());
 
 async function openAcademy() {
-  let now = madrid('2027-02-08 16:00');
+  let now = madrid('2027-02-08 09:00');
   await setClock(now);
   const coach = await addCoach(SILENT);
-  const students = await Promise.all(Array.from({ length: 7 }, (_, index) => addStudent(coach, { ...SILENT, name: `P${index}` })));
+  const students = await Promise.all(
+    Array.from({ length: 7 }, (_, index) => addStudent(coach, { ...SILENT, name: `P${index}` })),
+  );
   const ids = students.map(({ player }) => player.id);
   const excludedId = ids[6];
   await restrict(coach, { ...LIMITS, excludedPlayerIds: [excludedId] });
@@ -36,7 +38,9 @@ async function openAcademy() {
     return records.length > 0 && act(records[pick % records.length]);
   };
   const answering = (accept) =>
-    onOne('seatInvitations', ({ id, playerId }) => callHere(accountOf(playerId), 'answerInvitation', { invitationId: id, accept }));
+    onOne('seatInvitations', ({ id, playerId }) =>
+      callHere(accountOf(playerId), 'answerInvitation', { invitationId: id, accept }),
+    );
 
   const moves = {
     request: (sessionId, pick) => callHere(students[pick].account, 'requestSpot', { sessionId, playerId: ids[pick] }),
@@ -47,11 +51,12 @@ async function openAcademy() {
       return callHere(accountOf(leaver), 'dropOut', { sessionIds: [sessionId] });
     },
     undo: onOne('dropOuts', ({ id, playerId }) => callHere(accountOf(playerId), 'undoDropOut', { dropOutId: id })),
-    invite: (sessionId, pick) => callHere(coach, 'sendInvitations', { sessionId, playerIds: ids.slice(pick, pick + 3) }),
+    invite: (sessionId, pick) =>
+      callHere(coach, 'sendInvitations', { sessionId, playerIds: ids.slice(pick, pick + 3) }),
     accept: answering(true),
     decline: answering(false),
     async wait(_, hours) {
-      await setClock((now += hours * HOUR + HOUR / 4));
+      await setClock((now += hours * HOUR + 7 * MINUTE));
       await fillDueSeats(await contextHere());
     },
   };
@@ -67,7 +72,9 @@ async function expectLimitsKept({ all, excludedId }) {
   }
   expect(largest(({ sessionId, createdAt }) => sessionId + createdAt)).toBeLessThanOrEqual(LIMITS.maxAtOnce);
   expect(largest(({ sessionId }) => sessionId)).toBeLessThanOrEqual(LIMITS.maxPerClass);
-  expect(largest(({ playerId, arrivesAt }) => playerId + dateOf(arrivesAt, MADRID))).toBeLessThanOrEqual(LIMITS.maxPerPlayerDay);
+  expect(largest(({ playerId, arrivesAt }) => playerId + dateOf(arrivesAt, MADRID))).toBeLessThanOrEqual(
+    LIMITS.maxPerPlayerDay,
+  );
   for (const { playerId, arrivesAt, start } of invitations) {
     expect(playerId).not.toBe(excludedId);
     expect(timeOf(arrivesAt, MADRID)).toMatch(/^(0[89]|1\d|2[01]):/);
@@ -77,7 +84,7 @@ async function expectLimitsKept({ all, excludedId }) {
 
 test('random requests, drop-outs and invitations never pass a capacity or a limit', async () => {
   const names = ['request', 'grant', 'dropOut', 'undo', 'invite', 'accept', 'decline', 'wait'];
-  const move = fc.record({ name: fc.constantFrom(...names), which: fc.nat(1), pick: fc.nat(6) });
+  const move = fc.record({ name: fc.constantFrom(...names, 'invite', 'accept'), which: fc.nat(1), pick: fc.nat(6) });
   const outcomes = new Set();
 
   async function check(steps) {
@@ -95,5 +102,5 @@ test('random requests, drop-outs and invitations never pass a capacity or a limi
   await fc.assert(fc.asyncProperty(steps, check), { seed: 6, numRuns: 3, endOnFailure: true });
 
   // The runs prove something only if every move worked and the limits were met.
-  expect([...outcomes]).toEqual(expect.arrayContaining([...names, 'classFull', 'batchLimit', 'classLimit']));
+  expect(without([...names, 'classFull', 'batchLimit', 'classLimit'], [...outcomes])).toEqual([]);
 });

@@ -31,7 +31,8 @@ describe('invitation restrictions', () => {
       { cutOffHours: 169 },
       { extra: true },
     ];
-    for (const wrong of wrongs) expect([wrong, await may('coach', set(PATH, { ...USUAL_INVITE_RULES, ...wrong }))]).toEqual([wrong, false]);
+    for (const wrong of wrongs)
+      expect([wrong, await may('coach', set(PATH, { ...USUAL_INVITE_RULES, ...wrong }))]).toEqual([wrong, false]);
   });
 });
 

@@ -12,4 +12,5 @@ export const addMailedPlayer = (coach, given = {}) =>
   addPlayer(coach, { email: `${freshId('guest')}@example.com`, notifyEmail: true, ...given });
 
 /** Waits for an email, and gives the address behind its button. */
-export const pageLinkTo = async ({ email }, pattern) => (await mailTo(email, pattern)).text.match(/http\S+\/page\/\w+/)[0];
+export const pageLinkTo = async ({ email }, pattern) =>
+  (await mailTo(email, pattern)).text.match(/http\S+\/page\/\w+/)[0];
