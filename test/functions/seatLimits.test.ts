@@ -52,7 +52,7 @@ async function openAcademy() {
     },
     undo: onOne('dropOuts', ({ id, playerId }) => callHere(accountOf(playerId), 'undoDropOut', { dropOutId: id })),
     invite: (sessionId, pick) =>
-      callHere(coach, 'sendInvitations', { sessionId, playerIds: ids.slice(pick, pick + 3) }),
+      callHere(coach, 'sendInvitations', { sessionId, playerIds: ids.slice(pick, 2 * pick + 2) }),
     accept: answering(true),
     decline: answering(false),
     async wait(_, hours) {
