@@ -1,6 +1,6 @@
 import { DAY, type PlainDate, type Span, type WallTime, type Zone } from '../types/basics';
 import { CLASS_LIMITS } from '../types/classes';
-import { addDays, instantAt, timeOf } from './time';
+import { addDays, instantAt } from './time';
 
 /** A range as a coach enters it. Both days are included. */
 export interface RangeDraft {
@@ -26,6 +26,3 @@ export function closableSpan({ firstDay, lastDay, wholeDays, ...times }: RangeDr
   };
   return isClosable(span) ? span : null;
 }
-
-export const isWholeDays = ({ start, end }: Span, zone: Zone): boolean =>
-  timeOf(start, zone) === MIDNIGHT && timeOf(end, zone) === MIDNIGHT;

@@ -61,8 +61,15 @@ export function RangeFields({ form }: { form: Form<ClosureDraft> }): ReactNode {
         ))}
       </ChipStrip>
       <Line top>
-        <WhenBox grow mode="date" label={t(exportWords.firstDay)} {...form.bind('firstDay')} onChange={moveFirstDay} />
-        <WhenBox grow mode="date" label={t(exportWords.lastDay)} min={values.firstDay} {...form.bind('lastDay')} />
+        <WhenBox grow mode="date" label={t(exportWords.firstDay)} value={values.firstDay} onChange={moveFirstDay} />
+        <WhenBox
+          grow
+          mode="date"
+          label={t(exportWords.lastDay)}
+          min={values.firstDay}
+          value={values.lastDay}
+          onChange={(lastDay) => form.change({ lastDay })}
+        />
       </Line>
       {!values.wholeDays && (
         <Line top>

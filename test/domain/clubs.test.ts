@@ -83,6 +83,7 @@ describe('a range to close', () => {
     [{ until: '00:00' }, 'Wed 10 Feb, 16:00–00:00'],
     [{ wholeDays: true }, 'Wed 10 Feb'],
     [{ wholeDays: true, lastDay: '2027-02-14' }, 'Wed 10 Feb – Sun 14 Feb'],
+    [{ lastDay: '2027-02-11', until: '00:00' }, 'Wed 10 Feb, 16:00 – Thu 11 Feb'],
     [{ lastDay: '2027-02-11', until: '09:00' }, 'Wed 10 Feb, 16:00 – Thu 11 Feb, 09:00'],
   ])('%j reads %s', (changes, label) => {
     expect(rangeLabel(closableSpan({ ...day, ...changes }, MADRID), format)).toBe(label);

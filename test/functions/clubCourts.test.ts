@@ -6,7 +6,17 @@ import { HOUR } from '../../types/basics';
 import { addClub, onCourt } from '../support/clubs';
 import { callHere } from '../support/inProcess';
 import { eventually, mailTo, runJobs } from '../support/server';
-import { addCoach, addPlayerAccount, addSession, db, MADRID, madrid, setClock } from '../support/world';
+import {
+  addCoach,
+  addPlayerAccount,
+  addSession,
+  addStudent,
+  db,
+  MADRID,
+  madrid,
+  put,
+  setClock,
+} from '../support/world';
 
 const ALWAYS = { start: 0, end: 9e12 };
 const MONDAY = madrid('2027-02-01 18:00');
@@ -49,6 +59,21 @@ test('two coaches cannot take one court, by a one-off, a series or a move', asyn
 
   const { sessionId } = await book(marcos, { start: madrid('2027-02-08 18:00'), place: onCourt(club, 2) });
   await expect(move(marcos, sessionId, { place: onCourt(club, 1) })).rejects.toMatchObject(clash);
+});
+
+test('an accepted request cannot take a colleague’s court either', async () => {
+  await book(owner);
+  await put('workingHours', { id: marcos.id, zone: MADRID, ranges: ['1 16:00-21:00'] });
+  const { account, player } = await addStudent(marcos);
+  const { requestId } = await callHere(account, 'requestClass', {
+    playerId: player.id,
+    start: MONDAY,
+    durationMin: 60,
+  });
+  const acceptOn = (court) => callHere(marcos, 'acceptRequest', { requestId, place: onCourt(club, court) });
+  await expect(acceptOn(1)).rejects.toMatchObject({ code: 'clash' });
+  await acceptOn(2);
+  expect(await placesOf(marcos)).toEqual(['Club Norte, Court 2']);
 });
 
 test('20 bookings at once for one court give exactly one', async () => {

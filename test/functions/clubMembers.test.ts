@@ -1,10 +1,9 @@
 import { membershipId } from '../../domain/clubs';
 import { membershipsAt } from '../../domain/queries/clubs';
-import { leaveEveryClub } from '../../functions/src/clubs/ownership';
 import { CLUB_LIMITS } from '../../types/clubs';
 import { addClub, onCourt } from '../support/clubs';
 import { callHere, contextHere } from '../support/inProcess';
-import { mailTo } from '../support/server';
+import { eventually, mailTo } from '../support/server';
 import { addCoach, addPlayerAccount, addSession, db, patch } from '../support/world';
 
 let owner, marcos, ana;
@@ -127,7 +126,8 @@ test('a member’s new name reaches the club', async () => {
 test('a deleted owner’s club passes to a colleague, whose classes stay; with no colleague it closes', async () => {
   const [shared, alone] = await Promise.all([addClub(owner, [marcos]), addClub(owner, [ana])]);
   const session = await addSession(marcos, { place: onCourt(shared, 1) });
-  await leaveEveryClub(owner, await contextHere());
+  await callHere(owner, 'deleteMyAccount');
+  await eventually(async () => expect(await db.get('users', owner.id)).toBeNull());
 
   expect(await db.get('clubs', shared.id)).toMatchObject({ ownerId: marcos.id, coachIds: [marcos.id] });
   expect(await db.get('sessions', session.id)).toEqual(session);
