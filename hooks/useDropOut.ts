@@ -47,8 +47,9 @@ export function useDropOut({ player, onDone }: DropOutOptions = {}): Action<[ses
     });
     if (excuse === undefined) return;
     const { dropOutIds } = await call('dropOut', { ...seats, lateCount: late.length, excuse });
-    const undoAll = (): void => dropOutIds.forEach((dropOutId) => void undo.run({ dropOutId }));
-    toast(t(words.freed, { count }), { action: { label: t(common.undo), run: undoAll } });
+    const [action] = dropOutIds.map((dropOutId) => ({ label: t(common.undo), run: () => undo.run({ dropOutId }) }));
+    // Several are undone one by one, on Home.
+    toast(t(words.freed, { count }), { action: count === 1 ? action : undefined });
     onDone?.();
   });
 }

@@ -12,7 +12,7 @@ export const billingWords = phrases({
     es: 'Los bonos, las cuotas y las recuperaciones salen de la asistencia. Canasto lleva la cuenta y no mueve dinero.',
     pt: 'Packs, mensalidades e compensações resultam das presenças. O Canasto faz o registo e não movimenta dinheiro.',
   },
-  setUp: { en: 'Set up', es: 'Configurar', pt: 'Configurar' },
+  switchOn: { en: 'Switch on', es: 'Activar', pt: 'Ativar' },
   owed: { en: 'Who owes', es: 'Quién debe', pt: 'Quem deve' },
   pack: { en: 'Running out', es: 'Por agotarse', pt: 'A acabar' },
   totalOwed: {
@@ -58,7 +58,16 @@ export const billingWords = phrases({
     es: { one: '1 recuperación', other: '{{count}} recuperaciones' },
     pt: { one: '1 compensação', other: '{{count}} compensações' },
   },
-  until: { en: '{{what}}, until {{day}}', es: '{{what}}. Último día: {{day}}', pt: '{{what}}. Último dia: {{day}}' },
+  packEnds: {
+    en: { one: 'Last day for 1 class: {{day}}', other: 'Last day for {{count}} classes: {{day}}' },
+    es: { one: 'Último día para 1 clase: {{day}}', other: 'Último día para {{count}} clases: {{day}}' },
+    pt: { one: 'Último dia para 1 aula: {{day}}', other: 'Último dia para {{count}} aulas: {{day}}' },
+  },
+  makeUpEnds: {
+    en: 'Last day for a make-up: {{day}}',
+    es: 'Último día para recuperar: {{day}}',
+    pt: 'Último dia para compensar: {{day}}',
+  },
   howTheyPay: { en: 'How they pay', es: 'Forma de pago', pt: 'Forma de pagamento' },
   recordPayment: { en: 'Record payment', es: 'Anotar pago', pt: 'Registar pagamento' },
   sellPack: { en: 'Sell a pack', es: 'Vender un bono', pt: 'Vender um pack' },

@@ -89,6 +89,11 @@ export const dropOutRefusals = phrases({
     pt: 'Esta aula já começou ou está cancelada.',
   },
   seatTaken: { en: 'Seat taken', es: 'Plaza ocupada', pt: 'Lugar ocupado' },
+  undoLimit: {
+    en: 'At most {{most}} drop-outs can be undone in a day.',
+    es: 'Solo se pueden deshacer {{most}} bajas al día.',
+    pt: 'Só é possível anular {{most}} desistências por dia.',
+  },
   cutOffPassed: {
     en: 'The cut-off has just passed, so it would now count as absent. Nothing was changed.',
     es: 'El plazo de aviso acaba de terminar y ahora contaría como ausencia. No se ha cambiado nada.',

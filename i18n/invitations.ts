@@ -75,6 +75,7 @@ export const rankReasons = phrases<RankReason>({
   free: { en: 'Free then', es: 'Disponible', pt: 'Disponível' },
   notAsked: { en: 'Not asked lately', es: 'Sin invitaciones recientes', pt: 'Sem convites recentes' },
   silent: { en: 'Did not answer', es: 'No respondió', pt: 'Não respondeu' },
+  withdrawn: { en: 'Invitation withdrawn', es: 'Invitación retirada', pt: 'Convite retirado' },
 });
 
 export const skipReasons = phrases<SkipReason>({
@@ -95,6 +96,7 @@ export const invitationStates = phrases<InvitationState>({
   declined: { en: 'Declined', es: 'Rechazada', pt: 'Recusado' },
   taken: dropOutRefusals.seatTaken,
   withdrawn: { en: 'Withdrawn', es: 'Retirada', pt: 'Retirado' },
+  lapsed: { en: 'Lapsed', es: 'Sin efecto', pt: 'Sem efeito' },
   expired: { en: 'No answer', es: 'Sin respuesta', pt: 'Sem resposta' },
 });
 
@@ -109,6 +111,11 @@ export const invitationOutcomes = phrases<Exclude<InvitationState, 'open'>>({
   declined: { en: 'You turned this seat down', es: 'Has rechazado esta plaza', pt: 'Recusaste este lugar' },
   taken: dropOutRefusals.seatTaken,
   withdrawn: {
+    en: 'Your coach withdrew this invitation',
+    es: 'Tu entrenador ha retirado esta invitación',
+    pt: 'O teu treinador retirou este convite',
+  },
+  lapsed: {
     en: 'This seat is no longer offered',
     es: 'Esta plaza ya no se ofrece',
     pt: 'Este lugar já não está disponível',

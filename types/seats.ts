@@ -8,7 +8,7 @@ export const SEAT_LIMITS = {
   perClass: 60,
   perPlayerDay: 10,
   excluded: 500,
-  /** How many classes one drop-out may cover. */
+  /** How many classes one drop-out may cover, and how many a player may undo in a day. */
   dropOuts: 60,
   /** How far ahead a player may wait for a class. */
   waitingDays: 28,
@@ -61,8 +61,8 @@ export interface DropOut extends SeatRecord {
 export interface SeatInvitation extends SeatRecord {
   coachName: string;
   levelName: string;
-  /** `taken`: the class filled first. `withdrawn`: by the coach, or the class was canceled or moved. */
-  status: 'open' | 'accepted' | 'declined' | 'taken' | 'withdrawn';
+  /** `taken`: the class filled first. `withdrawn`: by the coach. `lapsed`: the class or the player has moved on. */
+  status: 'open' | 'accepted' | 'declined' | 'taken' | 'withdrawn' | 'lapsed';
   /** Later than `createdAt` if quiet hours hold it. */
   arrivesAt: Instant;
   expiresAt: Instant;
@@ -78,7 +78,8 @@ export interface SeatSearch {
   dueAt: Instant;
 }
 
-export type RankReason = 'waiting' | 'sameLevel' | 'otherLevel' | 'makeUp' | 'side' | 'free' | 'notAsked' | 'silent';
+export type RankReason =
+  'waiting' | 'sameLevel' | 'otherLevel' | 'makeUp' | 'side' | 'free' | 'notAsked' | 'silent' | 'withdrawn';
 export type SkipReason =
   'droppedOut' | 'invited' | 'declined' | 'excluded' | 'unreachable' | 'unavailable' | 'dayLimit';
 

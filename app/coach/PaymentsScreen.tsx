@@ -8,6 +8,7 @@ import { Loaded } from '../../components/ui/Loaded';
 import { Screen } from '../../components/ui/Screen';
 import { useMe } from '../../context/account';
 import { useBillingSettings } from '../../hooks/useBilling';
+import { useCall } from '../../hooks/useCall';
 import { useT } from '../../hooks/useT';
 import { billingWords as words } from '../../i18n/billing';
 import { billingFormWords } from '../../i18n/billingForms';
@@ -17,6 +18,8 @@ export function PaymentsScreen(): ReactNode {
   const navigation = useNavigation();
   const live = useBillingSettings(useMe().id);
   const openSettings = (): void => navigation.navigate('PaymentSettings');
+  // The currency is best chosen before the first amount.
+  const saving = useCall('saveBillingSettings', { onDone: openSettings });
   return (
     <Screen
       title={t(words.title)}
@@ -33,7 +36,12 @@ export function PaymentsScreen(): ReactNode {
             <BalanceLists settings={settings} />
           ) : (
             <Blank icon="wallet-outline" title={t(words.offTitle)} body={t(words.offBody)}>
-              <Button kind="lime" label={t(words.setUp)} onPress={openSettings} />
+              <Button
+                kind="lime"
+                label={t(words.switchOn)}
+                busy={saving.busy}
+                onPress={() => saving.run({ ...settings, enabled: true })}
+              />
             </Blank>
           )
         }

@@ -51,7 +51,8 @@ export function WaitingListScreen(): ReactNode {
 function FullClassRow({ glimpse: { sessionId, coachId, title, start, place } }: { glimpse: ClassGlimpse }): ReactNode {
   const t = useT();
   const when = useFormat().dayTime(start);
-  const coach = useMyCoaches().data?.find((link) => link.coachId === coachId);
+  const { data: coaches = [] } = useMyCoaches();
+  const coachName = coaches.length > 1 && coaches.find((link) => link.coachId === coachId)?.coachName;
   const joining = useCall('joinWaitingList', { onDone: () => toast(t(words.joined)) });
   const join = (
     <Button
@@ -62,5 +63,5 @@ function FullClassRow({ glimpse: { sessionId, coachId, title, start, place } }: 
       onPress={() => joining.run({ sessionId })}
     />
   );
-  return <Row title={when} subtitle={dotted(title, coach?.coachName, place)} controls={join} />;
+  return <Row title={when} subtitle={dotted(title, coachName, place)} controls={join} />;
 }

@@ -14,7 +14,6 @@ import { SwitchRow } from '../ui/ChoiceRows';
 import { PickOne } from '../ui/Choices';
 import { FormSheet } from '../ui/Forms';
 import { RowPanel } from '../ui/Panel';
-import { Line } from '../ui/Stack';
 import { StepperRow } from '../ui/Stepper';
 import { TextBox } from '../ui/TextBox';
 import { WhenBox, type WhenBoxProps } from '../ui/WhenBox';
@@ -55,10 +54,8 @@ export function PackSheet(props: LedgerFormProps): ReactNode {
   const form = usePackForm(props);
   return (
     <FormSheet title={t(billingWords.sellPack)} form={form} onClose={props.onClose}>
-      <Line gap="m" top>
-        <MoneyBox grow label={t(words.price)} currency={props.currency} {...form.bind('amount')} />
-        <PastDateBox grow label={t(words.from)} {...form.bind('date')} />
-      </Line>
+      <MoneyBox label={t(words.price)} currency={props.currency} {...form.bind('amount')} />
+      <PastDateBox label={t(words.from)} {...form.bind('date')} />
       <RowPanel>
         <StepperRow title={t(words.classes)} min={1} max={BILLING_LIMITS.packClasses} {...form.bind('classes')} />
         <SwitchRow title={t(words.paid)} {...form.bind('paid')} />
@@ -77,16 +74,13 @@ export function MoneySheet({ kind, ...props }: LedgerFormProps & { kind: 'paymen
   const title = kind === 'payment' ? billingWords.recordPayment : billingWords.addCharge;
   return (
     <FormSheet title={t(title)} form={form} onClose={props.onClose}>
-      <Line gap="m" top>
-        <MoneyBox
-          grow
-          label={t(words.amount)}
-          currency={props.currency}
-          {...form.bind('amount')}
-          onSubmitEditing={form.submit}
-        />
-        <PastDateBox grow label={t(words.date)} {...form.bind('date')} />
-      </Line>
+      <MoneyBox
+        label={t(words.amount)}
+        currency={props.currency}
+        {...form.bind('amount')}
+        onSubmitEditing={form.submit}
+      />
+      <PastDateBox label={t(words.date)} {...form.bind('date')} />
       <TextBox label={t(words.note)} hint={t(words.noteHint)} {...form.bind('note')} onSubmitEditing={form.submit} />
     </FormSheet>
   );

@@ -19,11 +19,12 @@ export function StandingCard({ coachId, standing }: { coachId: string; standing:
   const format = useFormat();
   const now = useNow();
   const money = useMoney(coachId);
-  const until = (what: string, expiresAt: Instant | null): string[] =>
-    expiresAt ? [t(words.until, { what, day: format.day(expiresAt - 1) })] : [];
+  const lastDay = (expiresAt: Instant): string => format.day(expiresAt - 1);
   const expiries = [
-    ...packsLeft(standing, now).flatMap((pack) => until(t(words.classesLeft, { count: pack.left }), pack.expiresAt)),
-    ...makeUpsLeft(standing, now).flatMap(({ expiresAt }) => until(t(words.makeUps, { count: 1 }), expiresAt)),
+    ...packsLeft(standing, now).flatMap(({ left, expiresAt }) =>
+      expiresAt ? t(words.packEnds, { count: left, day: lastDay(expiresAt) }) : [],
+    ),
+    ...makeUpsLeft(standing, now).map(({ expiresAt }) => t(words.makeUpEnds, { day: lastDay(expiresAt) })),
   ];
   return (
     <Panel featured>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { grouped, toggled } from '../../domain/lists';
+import { nextBatch } from '../../domain/seats/plan';
 import type { Binding } from '../../hooks/useForm';
 import { useT } from '../../hooks/useT';
 import { invitationWords as words, rankReasons, skipReasons } from '../../i18n/invitations';
@@ -13,14 +14,19 @@ import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { NameList } from './NameList';
 
+/** Shown after the suggested players, so that nobody is ticked out of sight. */
+const SPARE_ROWS = 6;
+
 /** Who can be invited and why, best first, and then who is skipped and why. */
 export function Candidates({ plan, value, onChange }: Binding<string[]> & { plan: InvitationPlan }): ReactNode {
   const t = useT();
+  const lastId = nextBatch(plan).at(-1);
+  const lastSuggested = plan.candidates.findIndex(({ playerId }) => playerId === lastId);
   return (
     <>
       {plan.candidates.length > 0 ? (
         <Section title={t(words.best, { room: plan.room })}>
-          <NameList people={plan.candidates}>
+          <NameList people={plan.candidates} shownAtFirst={lastSuggested + SPARE_ROWS}>
             {({ playerId, name, reasons }) => (
               <CheckRow
                 key={playerId}

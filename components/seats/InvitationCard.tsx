@@ -24,7 +24,8 @@ export function InvitationCard({ invitation, main }: { invitation: SeatInvitatio
   const accepting = useCall('answerInvitation', { onDone: () => toast(t(invitationOutcomes.accepted)) });
   const declining = useCall('answerInvitation');
   const { id: invitationId, sessionId, title, start, levelName, coachName, place, expiresAt } = invitation;
-  const state = invitationState(invitation, now);
+  // Its notice has come, so it has arrived even if this device's clock is behind.
+  const state = invitationState(invitation, Math.max(now, invitation.arrivesAt));
   return (
     <Panel>
       <Column gap="xs">

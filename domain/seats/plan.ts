@@ -92,6 +92,7 @@ function assessor(facts: SeatFacts, arrivesAt: Instant): (player: Player) => Ass
       free: fit === 'free',
       notAsked: askedAt.length === 0,
       silent: sent.some(({ status }) => status === 'open'),
+      withdrawn: sent.some(({ status }) => status === 'withdrawn'),
     };
     const lacks = [merits.makeUp, merits.side, merits.free].map((merit) => Number(!merit));
     const order = [place?.createdAt ?? Number.MAX_SAFE_INTEGER, gap, ...lacks, Math.max(0, ...askedAt)];
@@ -127,10 +128,10 @@ export function planFrom(facts: SeatFacts): InvitationPlan {
 
 /**
  * Whom to ask unless the coach chooses otherwise. The waiting list gets a turn of its own, since the first to
- * accept wins. It never leaves the class's level, or asks again someone who did not answer.
+ * accept wins. It never leaves the class's level, or repeats an unanswered or withdrawn invitation.
  */
 export function nextBatch({ candidates, room }: InvitationPlan): string[] {
-  const fresh = candidates.filter(({ reasons }) => !reasons.includes('silent'));
+  const fresh = candidates.filter(({ reasons }) => !reasons.includes('silent') && !reasons.includes('withdrawn'));
   const waiting = fresh.filter(({ reasons }) => reasons.includes('waiting'));
   const batch = waiting.length > 0 ? waiting : fresh.filter(({ reasons }) => !reasons.includes('otherLevel'));
   return batch.slice(0, room).map(({ playerId }) => playerId);

@@ -145,6 +145,7 @@ describe('the ranking', () => {
     const waiting = [{ playerId: 'waiting', createdAt: 1 }];
     expect(nextBatch(plan({ players, waiting }))).toEqual(['waiting']);
     expect(nextBatch(plan({ players, waiting, sent: [invitation('waiting', { expiresAt: now })] }))).toEqual(['same']);
+    expect(nextBatch(plan({ players, sent: [invitation('same', { status: 'withdrawn' })] }))).toEqual(['waiting']);
   });
 });
 

@@ -24,8 +24,8 @@ test('a coach sells a pack, marks a class, reminds and is paid; by month, a drop
   await text(page, 'Packs and payments').click();
   await expect(text(page, 'Know who owes what')).toBeVisible();
   await inspect(page, 'payments-off');
-  await press(page, 'Set up');
-  await page.getByRole('switch', { name: 'Track packs and payments' }).click();
+  await press(page, 'Switch on');
+  await expect(page.getByRole('radio', { name: 'EUR' })).toBeChecked();
   await press(page, 'Save');
   await press(page, 'Show all players');
   await text(page, 'Ana García').click();
@@ -74,7 +74,7 @@ test('a coach sells a pack, marks a class, reminds and is paid; by month, a drop
   await press(anasPage, 'I can’t come');
   await press(anasPage, 'Free the seat');
   await text(anasPage, '1 make-up').click();
-  await expect(text(anasPage, '1 make-up, until Sat 13 Mar')).toBeVisible();
+  await expect(text(anasPage, 'Last day for a make-up: Sat 13 Mar')).toBeVisible();
   await expect(text(anasPage, 'Pack of 3')).toBeVisible();
 
   await press(page, 'Delete: Monthly fee · €60 · 8 Feb 2027');

@@ -47,6 +47,9 @@ test('acceptance 11: an invitation sent at 23:00, in quiet hours from 22 to 08, 
   await setClock(madrid('2027-02-09 08:00'));
   await runJobs('releaseNotices');
   await expect(anasPage.getByRole('status', { name: 'Notification' })).toContainText('A seat has opened');
+  await anasPage.getByRole('status', { name: 'Notification' }).getByText('A seat has opened').click();
+  await press(anasPage, 'Take the seat');
+  await expect(button(anasPage, 'Open the class')).toBeVisible();
   expect(await pushesTo(ana)).toHaveLength(1);
 });
 

@@ -1,9 +1,10 @@
+import { addressId } from '../../functions/src/notices/guestMail';
 import { fillDueSeats } from '../../functions/src/seats/autoFill';
 import { callHere, contextHere } from '../support/inProcess';
 import { addDevice, noticesOf, noticeTo, pushesTo, pushTo } from '../support/notices';
 import { addMailedPlayer, invitationsTo, pageLinkTo, restrict } from '../support/seats';
 import { runJobs } from '../support/server';
-import { addCoach, addPlayer, addSession, addStudent, db, madrid, patch, setClock } from '../support/world';
+import { addCoach, addPlayer, addSession, addStudent, db, madrid, patch, put, setClock } from '../support/world';
 
 let coach, session;
 beforeEach(async () => {
@@ -63,7 +64,7 @@ describe('quiet hours', () => {
     await setClock(madrid('2027-03-28 08:00'));
     await runJobs('releaseNotices');
     expect(await noticesOf(ana.account)).toEqual([]);
-    expect(await statuses()).toEqual(['Player 0 withdrawn']);
+    expect(await statuses()).toEqual(['Player 0 lapsed']);
   });
 });
 
@@ -72,7 +73,9 @@ test('batches and classes are capped, and skipped players are left out', async (
   await patch('users', minor.account.id, { status: 'pending_consent' });
   await restrict(coach, { maxAtOnce: 2, maxPerClass: 3, excludedPlayerIds: [excluded.player.id] });
   await refusedAs(invite(...others.slice(0, 3)), 'batchLimit');
-  await refusedAs(invite(excluded, minor, await addPlayer(coach)), 'allSkipped');
+  const stopped = await addMailedPlayer(coach);
+  await put('stoppedAddresses', { id: addressId(stopped.email), stoppedAt: 1 });
+  await refusedAs(invite(excluded, minor, stopped, await addPlayer(coach)), 'allSkipped');
   expect(await invite(excluded, others[0], others[1], others[1])).toMatchObject({ count: 2 });
   await expect(invite(others[2], others[3])).rejects.toMatchObject({ code: 'batchLimit', values: { count: 1 } });
   await invite(others[2]);
@@ -101,9 +104,18 @@ test('an invitation ends with its time, a withdrawal, the player leaving or the 
   const { id } = (await invitationsTo(session)).find(({ playerId }) => playerId === withdrawn.player.id);
   await callHere(coach, 'withdrawInvitation', { invitationId: id });
   await callHere(coach, 'archivePlayer', { playerId: leaver.player.id, archived: true });
-  for (const student of [withdrawn, leaver]) await refusedAs(answer(student), 'withdrawn');
+  await refusedAs(answer(withdrawn), 'withdrawn');
+  await refusedAs(answer(leaver), 'lapsed');
   await edit({ start: madrid('2027-03-30 20:00') });
-  await refusedAs(answer(moved), 'withdrawn');
+  await refusedAs(answer(moved), 'lapsed');
+});
+
+test('an accepted invitation stops promising a seat that its player gave up', async () => {
+  const [ana] = await students(1);
+  await invite(ana);
+  for (let time = 0; time < 2; time++) await answer(ana);
+  await callHere(ana.account, 'dropOut', { sessionIds: [session.id] });
+  await refusedAs(answer(ana), 'lapsed');
 });
 
 test("nobody plans, sends, withdraws or answers another's invitations", async () => {

@@ -5,16 +5,17 @@ import { isPastCutOff } from '../../../domain/seats/rules';
 import { freeSeats, isUpcoming, markId, newMark, withoutSeat } from '../../../domain/sessions';
 import { dropOutNotices, dropOutRefusals } from '../../../i18n/dropOuts';
 import { refusals } from '../../../i18n/problems';
-import type { Instant } from '../../../types/basics';
+import { DAY, type Instant } from '../../../types/basics';
 import type { Session } from '../../../types/classes';
 import { refusal } from '../../../types/contract';
 import type { Player } from '../../../types/roster';
-import type { seatsCalls } from '../../../types/seats';
+import { SEAT_LIMITS, type seatsCalls } from '../../../types/seats';
 import { saveSessions, takeSeat } from '../classes/booking';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
 import { notify } from '../core/notify';
 import type { Reader } from '../core/store';
+import { spend } from '../core/throttle';
 import { entriesOf, needMine } from './entries';
 import { inviteRulesOf } from './rules';
 
@@ -101,6 +102,10 @@ export const undoDropOut: Handler<typeof seatsCalls.undoDropOut> = ({ dropOutId 
     const session = await tx.need('sessions', sessionId);
     if (!isUpcoming(session, tx.now)) throw refusal(dropOutRefusals, 'notUpcoming');
     if (freeSeats(session) <= 0) throw refusal(dropOutRefusals, 'seatTaken');
+    // Each change of mind sends a notice.
+    const most = SEAT_LIMITS.dropOuts;
+    if (await spend(tx, `undoDropOut/${playerId}`, { most, per: DAY }))
+      throw refusal(dropOutRefusals, 'undoLimit', { most });
     await takeSeat(tx, session, playerId);
     await notify(tx, {
       to: [me.id === coachId ? { playerId } : { userId: coachId }],

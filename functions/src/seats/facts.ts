@@ -1,8 +1,10 @@
 import { makeUpsLeft } from '../../../domain/billing/standing';
+import { byId, unique } from '../../../domain/lists';
 import { balancesOf } from '../../../domain/queries/billing';
 import { levelsOf, playersOf } from '../../../domain/queries/roster';
 import { invitationsSince, seatRecordsIn } from '../../../domain/queries/seats';
 import type { SeatFacts } from '../../../domain/seats/plan';
+import { isReachable } from '../../../domain/seats/rules';
 import { DAY, type Instant } from '../../../types/basics';
 import type { Session } from '../../../types/classes';
 import type { Player } from '../../../types/roster';
@@ -10,10 +12,26 @@ import { SEAT_LIMITS } from '../../../types/seats';
 import { loadPlayerTimes } from '../availability/playerTimes';
 import { billingSettingsOf } from '../billing/settings';
 import type { Reader } from '../core/store';
+import { addressId } from '../notices/guestMail';
 import { inviteRulesOf } from './rules';
 
 /** Long enough to cover the calendar day on which an invitation arrives. */
 const DAY_LIMIT_DAYS = 2;
+
+const accountIdsOf = (players: Player[]): string[] => players.flatMap(({ userId }) => userId ?? []);
+
+/** Those whose account is not active, or who have no account and have stopped their mail. */
+async function unreachableAmong(db: Reader, players: Player[]): Promise<Set<string>> {
+  const mailed = players.filter((player) => !player.userId && isReachable(player));
+  const [accounts, stopped] = await Promise.all([
+    db.getAll('users', accountIdsOf(players)),
+    db.getAll('stoppedAddresses', unique(mailed.map(({ email }) => addressId(email)))).then(byId),
+  ]);
+  return new Set([
+    ...accounts.flatMap(({ status, playerIds }) => (status === 'active' ? [] : playerIds)),
+    ...mailed.filter(({ email }) => stopped.has(addressId(email))).map(({ id }) => id),
+  ]);
+}
 
 /** What decides whether some players may be invited. */
 export async function loadFacts(
@@ -24,22 +42,21 @@ export async function loadFacts(
   recentDays = DAY_LIMIT_DAYS,
 ): Promise<SeatFacts & { coachName: string }> {
   const { id, coachId } = session;
-  const userIds = players.flatMap(({ userId, archived }) => (userId && !archived ? userId : []));
-  const [coach, rules, levels, waiting, sent, recent, times, accounts] = await Promise.all([
+  const current = players.filter(({ archived }) => !archived);
+  const [coach, rules, levels, waiting, sent, recent, times, unreachableIds] = await Promise.all([
     db.need('users', coachId),
     inviteRulesOf(db, coachId),
     db.find(levelsOf(coachId)),
     db.find(seatRecordsIn('waitingPlaces', coachId, [id])),
     db.find(seatRecordsIn('seatInvitations', coachId, [id])),
     db.find(invitationsSince(coachId, now - recentDays * DAY)),
-    loadPlayerTimes(db, userIds, session.start),
-    db.getAll('users', userIds),
+    loadPlayerTimes(db, accountIdsOf(current), session.start),
+    unreachableAmong(db, current),
   ]);
   return {
-    ...{ now, session, players, rules, levels, waiting, sent, recent, times },
+    ...{ now, session, players, rules, levels, waiting, sent, recent, times, unreachableIds },
     zone: coach.zone,
     coachName: coach.name,
-    unreachableIds: new Set(accounts.flatMap(({ status, playerIds }) => (status === 'active' ? [] : playerIds))),
     makeUpIds: new Set(),
   };
 }

@@ -30,12 +30,15 @@ function followDropOut(tx: Tx, { id, playerId }: DropOut, { after }: Edit): void
 }
 
 function statusAfter(invitation: SeatInvitation, { before, after }: Edit, now: Instant): SeatInvitation['status'] {
-  if (!awaitsAnswer(invitation, now)) return invitation.status;
-  if (after.playerIds.includes(invitation.playerId)) return 'accepted';
-  if (after.status === 'canceled' || after.start !== before.start) return 'withdrawn';
+  const { status, playerId } = invitation;
+  const hasSeat = after.status === 'scheduled' && after.playerIds.includes(playerId);
+  if (status === 'accepted' || status === 'lapsed') return hasSeat ? 'accepted' : 'lapsed';
+  if (!awaitsAnswer(invitation, now)) return status;
+  if (hasSeat) return 'accepted';
+  if (after.status === 'canceled' || after.start !== before.start) return 'lapsed';
   if (freeSeats(after) > 0) return 'open';
   // Someone whose invitation was still held never hears of the seat.
-  return invitationState(invitation, now) === 'held' ? 'withdrawn' : 'taken';
+  return invitationState(invitation, now) === 'held' ? 'lapsed' : 'taken';
 }
 
 function followInvitation(tx: Tx, invitation: SeatInvitation, edit: Edit): void {
@@ -97,5 +100,5 @@ export const forgetLeaver: Listeners['playerLeft'] = async ({ player }, tx) => {
   for (const { id } of dropOuts) tx.delete('dropOuts', id);
   for (const { id } of places) tx.delete('waitingPlaces', id);
   for (const { id } of invitations.filter((invitation) => awaitsAnswer(invitation, tx.now)))
-    tx.update('seatInvitations', id, { status: 'withdrawn' });
+    tx.update('seatInvitations', id, { status: 'lapsed' });
 };
