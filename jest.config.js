@@ -7,7 +7,7 @@ const inNode = (name) => ({
 });
 
 const UNCOMPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|firebase|@firebase|victory|d3-|i18n-js|make-plural';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|firebase|@firebase|victory|d3-';
 
 const onPhone = (platform) => {
   const babel = [

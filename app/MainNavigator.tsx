@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PushBridge } from '../components/notices/PushBridge';
 import { NavigationRoot } from '../components/shell/NavigationRoot';
@@ -28,7 +28,11 @@ function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        freezeOnBlur: true,
+        sceneStyle: !navigation.isFocused() && styles.blurred,
+      })}
       tabBar={({ state }) => !wide && <TabMenu tabs={tabs} current={state.routeNames[state.index]} />}
     >
       {tabs.map(({ name, screen }) => (
@@ -74,4 +78,9 @@ export function MainNavigator({ role }: { role: Role }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ window: { flex: 1, flexDirection: 'row' }, screens: { flex: 1 } });
+const styles = StyleSheet.create({
+  window: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+  // In a browser the Tab key would otherwise walk through the tabs underneath.
+  blurred: Platform.OS === 'web' ? { display: 'none' } : {},
+});

@@ -1,4 +1,3 @@
-import { I18n } from 'i18n-js';
 import type { Language, Phrase } from '../types/basics';
 
 export type Translate = (phrase: Phrase, values?: Record<string, unknown>) => string;
@@ -6,14 +5,14 @@ export type Translate = (phrase: Phrase, values?: Record<string, unknown>) => st
 /** Declares a feature's texts. A missing language or a mistyped key fails the type check. */
 export const phrases = <Key extends string>(table: Record<Key, Phrase>): Record<Key, Phrase> => table;
 
-const i18n = new I18n();
+/** The three languages share one plural rule. */
+function formFor(text: Phrase[Language], count: unknown): string {
+  if (typeof text === 'string') return text;
+  return (count === 0 && text.zero) || (count === 1 ? text.one : text.other);
+}
 
-// The built-in one fills a value at a time, so a name that holds `{{when}}` would itself be filled in.
-i18n.interpolate = (_, message, values) =>
-  message.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(values[name] ?? ''));
-
-/** Phrases travel with the code that shows them, so i18n-js gets each as a default instead of from a catalogue. */
+/** Values go in in one pass, so a name that holds `{{when}}` stays text. */
 export const translator =
   (language: Language): Translate =>
-  (phrase, values) =>
-    i18n.t('phrase', { ...values, locale: language, defaultValue: phrase[language] });
+  (phrase, values = {}) =>
+    formFor(phrase[language], values.count).replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name] ?? ''));

@@ -65,6 +65,7 @@ function liveSource<T>(
             show(data);
             if (persist && confirmed) setTimeout(() => void writeCached(userId, hash, path, data));
           },
+          ended: () => stopListening(hash),
           error(error) {
             reject(error);
             liveClient.getQueryCache().get(hash)?.setState({ status: 'error', error, data: undefined });
@@ -72,7 +73,7 @@ function liveSource<T>(
         }),
       );
     });
-  return { queryKey, queryFn };
+  return { queryKey, queryFn, refetchOnMount: () => !listeners.has(hash) && 'always' };
 }
 
 export function listSource<C extends CollectionName>(

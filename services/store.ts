@@ -34,6 +34,8 @@ export interface Watcher<T> {
   /** `confirmed` is false while Firestore answers from its memory, which may hold only a part. */
   next(data: T, confirmed: boolean): void;
   error(error: Error): void;
+  /** The listener has stopped by itself, and will tell of no more changes. */
+  ended(): void;
 }
 
 const refOf = (collection: CollectionName, key: RecordKey) => doc(database(), recordPath(collection, key));
@@ -70,7 +72,11 @@ export const watchRecord = <C extends CollectionName>(
     refOf(collection, key),
     { includeMetadataChanges: true },
     (snapshot) => watcher.next(snapshot.exists() ? recordOf<C>(snapshot) : null, !snapshot.metadata.fromCache),
-    (error) => (error.code === 'permission-denied' ? watcher.next(null, true) : watcher.error(error)),
+    (error) => {
+      if (error.code !== 'permission-denied') return watcher.error(error);
+      watcher.next(null, true);
+      watcher.ended();
+    },
   );
 
 /** Reads once, for an action. Screens use the live hooks. */

@@ -23,6 +23,7 @@ export function ApplicantFields({ form }: { form: Form<Applicant> }): ReactNode 
     <>
       <TextBox label={t(common.name)} {...form.bind('name')} autoComplete="name" autoCapitalize="words" />
       <WhenBox
+        yearFirst
         mode="date"
         label={t(words.birthDate)}
         hint={t(words.birthDateHint)}

@@ -23,6 +23,8 @@ export interface WhenBoxProps extends Labels, Binding<string> {
   max?: PlainDate;
   /** For an optional value. A browser's picker can always be cleared. */
   clearable?: boolean;
+  /** For a date that is years away, on Android. */
+  yearFirst?: boolean;
 }
 
 const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
@@ -30,7 +32,7 @@ const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 const localDay = (date?: PlainDate): Date | undefined => (date ? moment(date).toDate() : undefined);
 
 /** Picks a date or a time with the platform's own picker. */
-export function WhenBox({ mode, value, onChange, min, max, clearable, ...labels }: WhenBoxProps): ReactNode {
+export function WhenBox({ mode, value, onChange, min, max, clearable, yearFirst, ...labels }: WhenBoxProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const styles = useInputStyles();
@@ -52,6 +54,7 @@ export function WhenBox({ mode, value, onChange, min, max, clearable, ...labels 
       ...limits,
       mode,
       value: current,
+      startOnYearSelection: yearFirst,
       is24Hour: !format.twelveHour,
       onValueChange: (_, date) => pick(date),
     });

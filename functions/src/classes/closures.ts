@@ -1,7 +1,7 @@
+import { isClosable } from '../../../domain/closures';
 import { closuresAfter, coachSessions } from '../../../domain/queries/classes';
 import { isClosedBy } from '../../../domain/sessions';
 import { classRefusals } from '../../../i18n/classRefusals';
-import { DAY } from '../../../types/basics';
 import { CLASS_LIMITS, type classesCalls, type Session } from '../../../types/classes';
 import { refusal } from '../../../types/contract';
 import type { Handler } from '../core/callable';
@@ -17,9 +17,7 @@ export async function outsideClosures(db: Reader, sessions: Session[]): Promise<
 
 export const cancelRange: Handler<typeof classesCalls.cancelRange> = (range, { me, transact }) =>
   transact(async (tx) => {
-    const days = CLASS_LIMITS.rangeDays;
-    if (range.end <= range.start || range.end - range.start > days * DAY)
-      throw refusal(classRefusals, 'badRange', { days });
+    if (!isClosable(range)) throw refusal(classRefusals, 'badRange', { days: CLASS_LIMITS.rangeDays });
     const closure = { ...range, id: newId(), coachId: me.id };
     const sessions = await tx.find(coachSessions(me.id, range));
     tx.set('closures', closure);
