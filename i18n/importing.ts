@@ -6,6 +6,7 @@ import { phrases } from './translate';
 /** Also the headers of an export. */
 export const importFieldNames = phrases<ImportField>({
   name: common.name,
+  middleName: { en: 'Middle name', es: 'Segundo nombre', pt: 'Nome do meio' },
   lastName: { en: 'Last name', es: 'Apellidos', pt: 'Apelido' },
   ...detailNames,
   archived: { en: 'Archived', es: 'Archivado', pt: 'Arquivado' },
@@ -152,9 +153,9 @@ export const importRefusals = phrases({
     pt: 'Não é possível ler este ficheiro. Guarda-o como .xlsx ou CSV, sem palavra-passe, ou cola as células.',
   },
   openQuote: {
-    en: 'Row {{row}} opens a quotation mark and does not close it.',
-    es: 'La fila {{row}} abre unas comillas y no las cierra.',
-    pt: 'A linha {{row}} abre aspas e não as fecha.',
+    en: 'Row {{row}} has a stray quotation mark. Remove it, and try again.',
+    es: 'La fila {{row}} tiene unas comillas sueltas. Quítalas y vuelve a probar.',
+    pt: 'A linha {{row}} tem aspas soltas. Retira-as e tenta de novo.',
   },
   emptyList: { en: 'This list is empty.', es: 'Esta lista está vacía.', pt: 'Esta lista está vazia.' },
 });

@@ -19,6 +19,7 @@ export const IMPORT_LIMITS = {
 
 export const IMPORT_FIELDS = [
   'name',
+  'middleName',
   'lastName',
   'email',
   'phone',

@@ -25,8 +25,9 @@ const HEADERS: [ImportField, RegExp][] = [
     /\b(phone|telephone|mobile|cell|whats ?app|telefono|movil|telefone|telemovel|celular|tel|telf|tlf|tfno|tlm)s?\b/,
   ],
   ['birthDate', /\b(birth ?(date|day)?|born|dob|nacimiento|nac|cumpleanos|nascimento|nasc|aniversario)\b/],
-  ['name', new RegExp(`^((full|first|given|middle|additional|display|primer|primeiro|${PERSON}) ?)?${NAME}$`)],
+  ['name', new RegExp(`^((full|first|given|display|primer|primeiro|${PERSON}) ?)?${NAME}$`)],
   ['name', new RegExp(`^${PERSON}( a)?$|^${NAME} (complet|proprio|de pila|(and|y|e) |(del? |d[oa] )?${PERSON})`)],
+  ['middleName', /^((middle|additional) name|segundo (nombre|nome)|nome do meio)$/],
   ['lastName', /\b(last ?name|family ?name|surname|apellido|apelido|sobrenome|ultimo nome)s?\b/],
   ['level', /\b(level|nivel)\b|^(category|categoria)$/],
   ['side', /\b(side|lado|position|posicion|posicao)\b/],
@@ -72,15 +73,16 @@ function fieldHolding(values: string[], { today, levelNames }: Clues): ImportFie
   return mostly((value) => /\p{L}{2}/u.test(value)) ? 'name' : null;
 }
 
-/** With no headers, the first column of words is the name, and one beside lone first names is the last name. */
+/** With no headers, the first column of words is the name. The next is the rest of it, unless it reads like groups or notes. */
 function fieldsByValues(columns: string[][], clues: Clues): (ImportField | null)[] {
   const fields = columns.map((values) => fieldHolding(values, clues));
   const nameAt = fields.indexOf('name');
-  const names = columns[nameAt] ?? [];
-  const areFirstNames = names.filter((name) => name.includes(' ')).length < names.length / 2;
+  const beside = columns[nameAt + 1] ?? [];
+  const areNames =
+    unique(beside.filter((value) => /^(\p{Lu}\P{N}*)?\p{Lu}[\p{L}']+$/u.test(value))).length > beside.length / 2;
   return fields.map((found, index) => {
     if (found !== 'name' || index === nameAt) return found;
-    return index === nameAt + 1 && areFirstNames ? 'lastName' : null;
+    return index === nameAt + 1 && areNames ? 'lastName' : null;
   });
 }
 
@@ -101,8 +103,16 @@ export interface Layout {
   body: SheetRow[];
 }
 
-export function layoutOf(rows: SheetRow[], choices: ImportChoices, clues: Clues): Layout {
-  const found = findHeader(rows);
+/** "Ana García, Bruno Sá" on a line by itself is a list, not one player's details. */
+function unfolded(rows: SheetRow[]): SheetRow[] {
+  const [only, second] = rows;
+  const isList = only && !second && only.cells.every((cell) => cell.includes(' ') && !/[\d@]/.test(cell));
+  return isList ? only.cells.map((cell, index) => ({ row: index + 1, cells: [cell] })) : rows;
+}
+
+export function layoutOf(sheetRows: SheetRow[], choices: ImportChoices, clues: Clues): Layout {
+  const found = findHeader(sheetRows);
+  const rows = found ? sheetRows : unfolded(sheetRows);
   const header = (choices.hasHeader ?? found) ? (found ?? rows[0]) : undefined;
   const headers = header?.cells ?? [];
   const body = rows.filter(({ row, cells }) => row > (header?.row ?? 0) && cells.join() !== headers.join());
@@ -110,12 +120,15 @@ export function layoutOf(rows: SheetRow[], choices: ImportChoices, clues: Clues)
 
   const width = body.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   const values = Array.from({ length: width }, (_, index) =>
-    body.flatMap(({ cells }) => cells[index] || []).slice(0, VALUES_JUDGED),
+    body
+      .flatMap(({ cells }) => cells[index] || [])
+      .slice(0, VALUES_JUDGED)
+      .map(excerpt),
   );
   const fields = choices.fields ?? (header ? fieldsByHeaders(headers, values, clues) : fieldsByValues(values, clues));
   const columns = values.map((column, index) => ({
     header: excerpt(headers[index] ?? ''),
-    samples: column.slice(0, SAMPLES_SHOWN).map(excerpt),
+    samples: column.slice(0, SAMPLES_SHOWN),
     field: fields[index] ?? null,
   }));
   return { hasHeader: header !== undefined, columns, body };

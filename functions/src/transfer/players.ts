@@ -61,7 +61,7 @@ export const importPlayers: Handler<typeof transferCalls.importPlayers> = async 
   });
 };
 
-const EXPORTED = IMPORT_FIELDS.filter((field) => field !== 'lastName');
+const EXPORTED = IMPORT_FIELDS.filter((field) => field !== 'middleName' && field !== 'lastName');
 
 export const exportPlayers: Handler<typeof transferCalls.exportPlayers> = async (_, { me, db, now }) => {
   const t = translator(me.language);

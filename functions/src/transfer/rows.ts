@@ -32,11 +32,20 @@ export const cellsFor = (wanted: ImportField, { cells }: SheetRow, columns: Impo
 const onOneLine = (text: string): string => text.replace(/\s+/g, ' ');
 
 /** An address book may give the whole name beside its parts, and a typed list may have numbers or bullets. */
-function fullName(names: string[], lastNames: string[]): string {
-  const parts = [...names, ...lastNames].filter((part) => /[\p{L}\d]/u.test(part));
+function fullName(cells: string[]): string {
+  const parts = cells.filter((part) => /[\p{L}\d]/u.test(part));
   const whole = parts.find((part) => parts.every((other) => ` ${fold(part)} `.includes(` ${fold(other)} `)));
   const name = whole?.includes(' ') ? whole : parts.join(' ');
   return onOneLine(name).replace(/^(\d+ ?[.)-]+|[-–•*]) ?(?=\p{L})/u, '');
+}
+
+/** A list from a chat often has "Ana García 600 111 222" on each line. */
+function withoutContacts(line: string): Partial<Record<ImportField, string>> & { name: string } {
+  const email = line.split(' ').find((word, index) => index > 0 && readEmail(word));
+  const rest = line.replace(email ?? '', '');
+  const phone = /(?<= )\(?\+?\d[\d ().-]{7,22}\d\)?/.exec(rest)?.[0];
+  const name = email || phone ? rest.replace(phone ?? '', '').replace(/[ :–-]{1,9}$/, '') : line;
+  return { name, email, phone };
 }
 
 function faultOfName(name: string): ImportCause | undefined {
@@ -51,7 +60,7 @@ type Outcome<T> = { value: T } | ImportCause;
 
 const valueOr = <T>(value: T | undefined, cause: ImportCause): Outcome<T> => (value === undefined ? cause : { value });
 
-const readNote = (cell: string): Outcome<string> => (cell.length > NOTE_MAX ? 'tooLong' : { value: cell });
+const readNote = (cell: string): Outcome<string> => ({ value: cell });
 
 function readBirthDate(cell: string, { today, dateOrder }: Reading): Outcome<PlainDate | null> {
   const readings = readDate(cell, today);
@@ -61,24 +70,27 @@ function readBirthDate(cell: string, { today, dateOrder }: Reading): Outcome<Pla
 }
 
 function readLevel(cell: string, { levels }: Reading): Outcome<string> {
-  if (cell.length > ROSTER_LIMITS.levelName) return 'tooLong';
-  if (isGarbled(cell)) return 'garbled';
-  if (!levels.has(fold(cell)) && levels.size < IMPORT_LIMITS.levels) levels.set(fold(cell), onOneLine(cell));
-  return valueOr(levels.get(fold(cell)), 'tooManyLevels');
+  const name = levels.get(fold(cell)) ?? onOneLine(cell).replace(/(?<=\p{L}{5})\.$/u, '');
+  if (name.length > ROSTER_LIMITS.levelName) return 'tooLong';
+  if (isGarbled(name)) return 'garbled';
+  if (!levels.has(fold(name)) && levels.size < IMPORT_LIMITS.levels) levels.set(fold(name), name);
+  return valueOr(levels.get(fold(name)), 'tooManyLevels');
 }
 
 export function readRow(sheetRow: SheetRow, reading: Reading): { player?: ImportedPlayer; problems: ImportProblem[] } {
   const { row } = sheetRow;
   const cellsOf = (field: ImportField): string[] => cellsFor(field, sheetRow, reading.columns);
-  const name = fullName(cellsOf('name'), cellsOf('lastName'));
+  const { name, ...beside } = withoutContacts(
+    fullName([...cellsOf('name'), ...cellsOf('middleName'), ...cellsOf('lastName')]),
+  );
   const fault = faultOfName(name);
   if (fault) return { problems: [{ row, field: 'name', value: excerpt(name), cause: fault }] };
 
   const problems: ImportProblem[] = [];
-  function read<T>(field: ImportField, empty: T, reader: (cell: string) => Outcome<T>): T {
-    const [cell] = cellsOf(field);
+  function read<T>(field: keyof typeof beside, empty: T, reader: (cell: string) => Outcome<T>): T {
+    const [cell = beside[field]] = cellsOf(field);
     if (cell === undefined) return empty;
-    const outcome = reader(cell);
+    const outcome = cell.length > NOTE_MAX ? 'tooLong' : reader(cell);
     if (typeof outcome === 'object') return outcome.value;
     problems.push({ row, field, value: excerpt(cell), cause: outcome });
     return empty;

@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 import { importRefusals } from '../../../i18n/importing';
 import { Refusal, refusal } from '../../../types/contract';
+import { NOTE_MAX } from '../../../types/fields';
 import { IMPORT_LIMITS, MEGABYTE, type ImportSource } from '../../../types/transfer';
 
 export interface SheetRow {
@@ -30,21 +31,32 @@ const cleaned = (cell: string): string =>
 
 function filledSheet(name: string, data: string[][]): FilledSheet {
   const rows = data.flatMap((raw, index) => {
-    const cells = raw.map((cell) => cell && cleaned(cell));
+    // One character past the longest value is enough to refuse a cell.
+    const cells = raw.map((cell) => cell && cleaned(cell).slice(0, NOTE_MAX + 1));
     cells.length = cells.findLastIndex(Boolean) + 1;
     if (cells.length > IMPORT_LIMITS.columns)
       throw refusal(importRefusals, 'tooManyColumns', { limit: IMPORT_LIMITS.columns });
-    return cells.length > 0 ? [{ row: index + 1, cells }] : [];
+    return cells.some((cell) => /[\p{L}\d]/u.test(cell)) ? [{ row: index + 1, cells }] : [];
   });
   return { name, rows };
+}
+
+/** Counting empty ones, of which a small file can hold millions. */
+const LINES_READ = 20 * IMPORT_LIMITS.rows;
+
+/** The one that most lines have. Papa's own guess gives up on two columns under a title. */
+function delimiterOf(text: string): string | undefined {
+  const lines = text.replace(/"[^"]*"/g, '""').split('\n', 100);
+  const count = (delimiter: string): number => lines.filter((line) => line.trim().includes(delimiter)).length;
+  return ['\t', ';', ',', '|'].sort((a, b) => count(b) - count(a))[0];
 }
 
 function readText(text: string): FilledSheet {
   if (text.includes('\0') || /^\s*(%PDF|<[!?a-z]|\{|BEGIN:VCARD)/i.test(text))
     throw refusal(importRefusals, 'notASheet');
-  // Empty lines would spoil the guess of the delimiter, but they count in the numbers of the rows.
-  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
+  const lines = text.replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(lines, { delimiter: delimiterOf(lines), preview: LINES_READ + 1 });
+  if (data.length > LINES_READ) throw refusal(importRefusals, 'tooManyRows', { limit: IMPORT_LIMITS.rows });
   const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
   if (unclosed) throw refusal(importRefusals, 'openQuote', { row: (unclosed.row ?? 0) + 1 });
   return filledSheet('', data);
