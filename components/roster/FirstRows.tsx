@@ -4,13 +4,18 @@ import { common } from '../../i18n/common';
 import { Button } from '../ui/Button';
 import { RowPanel } from '../ui/Panel';
 
-const SHOWN_AT_FIRST = 6;
 const STEP = 100;
 
+interface FirstRowsProps<T> {
+  items: T[];
+  shownAtFirst?: number;
+  children(item: T): ReactNode;
+}
+
 /** A card of rows from a list that may hold thousands, inside something that already scrolls. */
-export function FirstRows<T>({ items, children }: { items: T[]; children(item: T): ReactNode }): ReactNode {
+export function FirstRows<T>({ items, shownAtFirst = 6, children }: FirstRowsProps<T>): ReactNode {
   const t = useT();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const [shown, setShown] = useState(shownAtFirst);
   return (
     <>
       <RowPanel>{items.slice(0, shown).map(children)}</RowPanel>

@@ -80,6 +80,7 @@ function ContactFields({ form }: FieldsProps): ReactNode {
       />
       <WhenBox
         mode="date"
+        clearable
         label={t(detailNames.birthDate)}
         max={today}
         error={form.errorAt('birthDate')}

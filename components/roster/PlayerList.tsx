@@ -7,7 +7,6 @@ import { useIsDue } from '../../hooks/useIsDue';
 import { usePalette } from '../../hooks/usePalette';
 import { useLevelOf, useLevels } from '../../hooks/useRoster';
 import { useT } from '../../hooks/useT';
-import { useWide } from '../../hooks/useWide';
 import { sideNames } from '../../i18n/common';
 import { levelWords } from '../../i18n/levels';
 import { playerWords as words } from '../../i18n/players';
@@ -91,17 +90,6 @@ export function PlayerList({ players, selectedId, onOpen }: PlayerListProps): Re
   );
 }
 
-/** A mouse cannot swipe a strip, so on a computer the chips wrap. */
-function Chips({ children }: { children: ReactNode }): ReactNode {
-  return useWide() ? (
-    <Line wrap style={styles.wrapped}>
-      {children}
-    </Line>
-  ) : (
-    <ChipStrip>{children}</ChipStrip>
-  );
-}
-
 interface FilterChipsProps {
   players: Player[];
   filter: Filter;
@@ -122,7 +110,7 @@ function FilterChips({ players, filter: { due, levelIds, archived }, onChange }:
     />
   );
   return (
-    <Chips>
+    <ChipStrip>
       <Chip label={t(words.dueFilter)} dot={palette.warning} selected={due} onPress={() => onChange({ due: !due })} />
       {levels.map(({ id, name, colour }) => levelChip(id, name, colour))}
       {(levelIds.includes(null) || players.some(({ levelId }) => !levelId)) && levelChip(null, t(levelWords.noLevel))}
@@ -134,7 +122,7 @@ function FilterChips({ players, filter: { due, levelIds, archived }, onChange }:
           onPress={() => onChange({ archived: !archived })}
         />
       )}
-    </Chips>
+    </ChipStrip>
   );
 }
 
@@ -171,6 +159,5 @@ function PlayerRow({ player, level, due, selected, onOpen }: PlayerRowProps): Re
 const styles = StyleSheet.create({
   // The scroll bar belongs at the screen's edge, clear of the rows.
   list: { marginHorizontal: -space.l },
-  wrapped: { rowGap: 0 },
   rows: { paddingHorizontal: space.l, paddingBottom: space.l },
 });

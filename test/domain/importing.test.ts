@@ -89,6 +89,7 @@ test.each([
   ['numbered', '1. Ana García\n2) Bruno Sá'],
   ['with bullets, under a heading', 'Alumnos:\n• Ana García\n- Bruno Sá'],
   ['on one line', 'Ana García, Bruno Sá'],
+  ['beside values that sound like headers', 'Ana García;Nivel 2;Lado derecho\nBruno Sá;Nivel 3;Lado izquierdo'],
   ['in two columns', 'Ana\tGarcía\nBruno\tSá'],
   ['beside one other column, under a title', 'Martes, pista 2\n\nNombre;Móvil\nAna García;600111222\nBruno Sá;'],
   ['beside its own parts', 'Name,Given Name,Family Name\nAna García,Ana,García\nBruno Sá,Bruno,Sá'],

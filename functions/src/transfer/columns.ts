@@ -45,12 +45,16 @@ function fieldNamedBy(header: string): ImportField | null {
   return BESIDE_THE_POINT.test(words) ? null : (HEADERS.find(([, pattern]) => pattern.test(words))?.[0] ?? null);
 }
 
-/** The row that names the most fields. One lone word such as "Nivel 2" is a value, unless it heads the names. */
+/** The row that names the most fields. "Nivel 2" and "Lado derecho" are values, which shows when other rows have them too. */
 export function findHeader(rows: SheetRow[]): SheetRow | undefined {
-  const candidates = rows
+  const named = rows
     .slice(0, HEADER_DEPTH)
-    .map((row) => ({ row, fields: unique(row.cells.map(fieldNamedBy).filter(Boolean)) }))
-    .filter(({ fields }) => fields.length > 1 || fields.includes('name'));
+    .map((row) => ({ row, fields: unique(row.cells.map(fieldNamedBy).filter(Boolean)) }));
+  const candidates = named.filter(
+    ({ fields }) =>
+      fields.includes('name') ||
+      (fields.length > 1 && named.filter((other) => other.fields.length >= fields.length).length === 1),
+  );
   return candidates.sort((a, b) => b.fields.length - a.fields.length)[0]?.row;
 }
 
