@@ -12,8 +12,6 @@ import { useCodeEntry, type CodeEntry } from './useCodeEntry';
 import { useForm, type Form } from './useForm';
 import { useLanguage } from './useT';
 
-export type { SignUpValues };
-
 export const NEW_APPLICANT: Applicant = {
   role: 'player',
   name: '',

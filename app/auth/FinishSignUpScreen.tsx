@@ -19,6 +19,7 @@ export function FinishSignUpScreen(): ReactNode {
   const t = useT();
   const { form, automatic } = useFinishSignUp();
   const reopen = useReopenSignUp();
+  const taken = form.failure?.refusal.code === 'usernameTaken' ? form.failure.message : undefined;
 
   if (automatic)
     return (
@@ -34,8 +35,12 @@ export function FinishSignUpScreen(): ReactNode {
         {...form.bind('role')}
       />
       <ApplicantFields form={form} />
-      <NewUsernameBox {...form.bind('username')} onSubmitEditing={form.submit} />
-      <FormFooter form={form} submitLabel={t(common.continue)} />
+      <NewUsernameBox
+        {...form.bind('username')}
+        error={form.errorAt('username') ?? taken}
+        onSubmitEditing={form.submit}
+      />
+      <FormFooter form={taken ? { ...form, failure: undefined } : form} submitLabel={t(common.continue)} />
       <LinkLine>
         <Button kind="link" label={t(words.startAgain)} busy={reopen.busy} onPress={() => reopen.run(form.values)} />
         <SignOutButton kind="link" />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ZoneRow } from '../../components/accounts/ZoneRow';
+import { PermissionRow } from '../../components/notices/PermissionRow';
 import { SwitchRow } from '../../components/ui/ChoiceRows';
 import { Segments } from '../../components/ui/Choices';
 import { FormScreen } from '../../components/ui/Forms';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactNode {
         <RowPanel>
           <SwitchRow icon="mail-outline" title={t(words.notifyEmail)} {...form.bind('notifyEmail')} />
           <SwitchRow icon="notifications-outline" title={t(words.notifyPush)} {...form.bind('notifyPush')} />
+          {form.values.notifyPush && <PermissionRow />}
         </RowPanel>
       </Section>
     </FormScreen>

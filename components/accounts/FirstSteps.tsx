@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useFirstSteps, useIsNewCoach, type FirstStep } from '../../hooks/useFirstSteps';
+import { useMe } from '../../context/account';
+import { useFirstSteps, type FirstStep } from '../../hooks/useFirstSteps';
 import { useT } from '../../hooks/useT';
 import { firstStepWords as words } from '../../i18n/firstSteps';
 import { dotted } from '../../utils/labels';
@@ -13,10 +14,10 @@ function Checklist(): ReactNode {
   const t = useT();
   const navigation = useNavigation();
   const { done, reviewLevels, hide } = useFirstSteps();
-  const steps = Object.entries(done ?? {}) as [FirstStep, boolean][];
-  const doneCount = steps.filter(([, isDone]) => isDone).length;
-  if (doneCount === steps.length) return null;
+  if (!done) return null;
 
+  const steps = Object.entries(done) as [FirstStep, boolean][];
+  const doneCount = steps.filter(([, isDone]) => isDone).length;
   const open: Record<FirstStep, () => void> = {
     levels() {
       reviewLevels();
@@ -54,7 +55,7 @@ function Checklist(): ReactNode {
   );
 }
 
-/** A new coach's checklist, beside the calendar's empty state. Nothing once done or dismissed. */
+/** A new coach's checklist, beside the calendar's empty state. Nothing once dismissed. */
 export function FirstSteps(): ReactNode {
-  return useIsNewCoach() && <Checklist />;
+  return !useMe().firstStepsHidden && <Checklist />;
 }

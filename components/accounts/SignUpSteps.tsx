@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard, useMayDiscard } from '../../hooks/useDiscardGuard';
 import { themed } from '../../hooks/usePalette';
 import { useAboutForm, useClaimCode, useLoginForm, type SignUpFlow } from '../../hooks/useSignUp';
 import { useT } from '../../hooks/useT';
@@ -44,9 +44,10 @@ function StepPage({ step, ...page }: Omit<EntrancePageProps, 'onBack' | 'progres
   return <EntrancePage {...page} progress={progress} onBack={navigation.goBack} />;
 }
 
-/** Makes every kind of Back lead to the step before, and not out of the form. */
+/** Makes every kind of Back lead to the step before, and a reload ask first. */
 function useStepBack(back: () => void): void {
   const navigation = useNavigation();
+  useMayDiscard(true);
   usePreventRemove(true, ({ data: { action } }) =>
     action.type === TO_SIGN_IN.type ? navigation.dispatch(action) : back(),
   );

@@ -14,7 +14,7 @@ export function WelcomePoster({ large }: { large?: boolean }): ReactNode {
   return (
     <PaletteContext value={palettes.dark}>
       <View style={[styles.poster, large && styles.largePoster]}>
-        <View aria-hidden style={[styles.court, large ? styles.largeCourt : styles.smallCourt]}>
+        <View aria-hidden style={[styles.court, large && styles.largeCourt]}>
           <View style={styles.serviceLines} />
           <View style={styles.centreLine} />
           <View style={styles.net} />
@@ -59,16 +59,19 @@ const styles = StyleSheet.create({
   largeHeadline: { fontSize: 56, lineHeight: 60, letterSpacing: -2 },
   pitch: { maxWidth: 260 },
   largePitch: { fontSize: 18, lineHeight: 26 },
+  // It scales with the poster's height, so that it stays clear of the words on a short screen.
   court: {
     position: 'absolute',
+    top: '13%',
+    right: 0,
+    height: '29%',
     aspectRatio: 2,
     borderWidth: 2,
     borderColor: CHALK,
     backgroundColor: tint(lime, 0.04),
-    transform: [{ rotate: '-28deg' }],
+    transform: [{ translateX: '24%' }, { rotate: '-28deg' }],
   },
-  smallCourt: { width: 300, top: -10, right: -170 },
-  largeCourt: { width: 680, top: '15%', right: -130 },
+  largeCourt: { height: '37%' },
   serviceLines: {
     position: 'absolute',
     top: 0,

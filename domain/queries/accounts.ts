@@ -5,5 +5,3 @@ export const accountsToReview = (now: Instant, limit: number) =>
   select('users', { where: [['reviewAt', '<=', now]], orderBy: ['reviewAt', 'asc'], limit });
 
 export const anyPlayerOf = (coachId: string) => select('players', { where: [['coachId', '==', coachId]], limit: 1 });
-
-export const anySessionOf = (coachId: string) => select('sessions', { where: [['coachId', '==', coachId]], limit: 1 });

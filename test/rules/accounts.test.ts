@@ -1,5 +1,5 @@
 import { sampleAccount } from '../../dev/sample/people';
-import { anyPlayerOf, anySessionOf } from '../../domain/queries/accounts';
+import { anyPlayerOf } from '../../domain/queries/accounts';
 import { moment } from '../../domain/time';
 import { subjects } from '../../functions/src/subjects';
 import { get, given, list, may, remove, set, update, whoMay, whoMayWrite, withCast } from '../support/rules';
@@ -92,7 +92,7 @@ test.each(['usernames', 'codes'])('nobody reads or writes %s', async (collection
 });
 
 test('a coach’s checklist asks only about their own records', async () => {
-  for (const query of [anyPlayerOf, anySessionOf]) expect(await whoMay(list(query('coach')))).toEqual(['coach']);
+  expect(await whoMay(list(anyPlayerOf('coach')))).toEqual(['coach']);
 });
 
 test.each(INACTIVE)('the %s account reads nothing else, even where a record names it', async (name) => {
