@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   useAnimatedReaction,
   useFrameCallback,
@@ -39,25 +39,26 @@ export function usePlayback(board: Board, { autoplay = false } = {}): Playback {
   const navigation = useNavigation();
   const reducedMotion = useReducedMotion();
   const time = useSharedValue(0);
+// The step that plays alone. It changes together with the time, before the next frame can compare the two.
+const solo = useSharedValue<StepTimes | null>(null);
   const [mode, setMode] = useState<Mode>(autoplay && !reducedMotion ? 'playing' : 'resting');
   const [shownIndex, setShownIndex] = useState(0);
-  const [soloIndex, setSoloIndex] = useState(-1);
-  const [speed, setSpeed] = useState(1);
+const [speed, setSpeed] = useState(1);
   const [loops, setLoops] = useState(false);
 
-  const times = timesOf(board);
+  const times = useMemo(() => timesOf(board), [board]);
   const stepIndex = Math.min(shownIndex, times.length - 1);
   const stepTimes = times[stepIndex] as StepTimes;
   const duration = times.at(-1)?.end ?? 0;
-  const from = times[soloIndex]?.start ?? 0;
-  // A step's own end already belongs to the next step.
-  const until = (times[soloIndex]?.end ?? duration) - 1;
+  
 
   const clock = useFrameCallback(({ timeSincePreviousFrame }) => {
     'worklet';
-    const next = time.get() + (timeSincePreviousFrame ?? 0) * speed;
-    if (next < until) return time.set(next);
-    time.set(loops ? from : until);
+    const { start, end } = solo.get() ?? { start: 0, end: duration };
+const next = time.get() + (timeSincePreviousFrame ?? 0) * speed;
+    if (next < end) return time.set(next);
+// A step's own end already belongs to the next step.
+time.set(loops ? start : end - 1);
     if (!loops) scheduleOnRN(setMode, 'paused');
   }, false);
 
@@ -74,17 +75,17 @@ export function usePlayback(board: Board, { autoplay = false } = {}): Playback {
   }, [mode, stepTimes.start, time]);
   useEffect(() => navigation.addListener('blur', () => setMode('resting')), [navigation]);
 
-  function goTo(index: number, newMode: Mode, solo = false): void {
-    const start = times[index]?.start;
-    if (start !== undefined) time.set(start);
+  function goTo(index: number, newMode: Mode, alone = false): void {
+const target = times[index] ?? null;
+if (target) time.set(target.start);
+solo.set(alone ? target : null);
     setShownIndex(index);
-    setSoloIndex(solo ? index : -1);
     setMode(newMode);
   }
 
   function play(): void {
     if (time.get() >= duration - 1) return goTo(0, 'playing');
-    setSoloIndex(-1);
+    solo.set(null);
     setMode('playing');
   }
 

@@ -14,7 +14,7 @@ export function CourtThumbnail({ step, height = 72 }: { step?: BoardStep; height
   return (
     <View style={{ width: projection.width, height }}>
       <CourtDrawing projection={projection}>
-        {step && <Trails trails={trailsOf(step)} weight={2.2} />}
+        {step && <Trails trails={trailsOf(step)} items={step.items} weight={2.2} />}
         {step?.items.map(({ id, kind, x, y }) => (
           <Circle key={id} cx={x} cy={y} r={1.3 * itemRadius[kind]} fill={itemColours[kind]} />
         ))}

@@ -5,7 +5,7 @@ import { carriedBy, type Grip } from '../../domain/board/grips';
 import type { Projection } from '../../domain/board/projection';
 import { stepOf } from '../../domain/board/steps';
 import { posesAt, posesWhileDragging, tracksOf } from '../../domain/board/timeline';
-import { trailsOf } from '../../domain/board/trails';
+import { ordersOf, trailsOf } from '../../domain/board/trails';
 import type { Playback } from '../../hooks/usePlayback';
 import { useT } from '../../hooks/useT';
 import { boardWords } from '../../i18n/board';
@@ -40,17 +40,20 @@ export function Scene({ board, playback, projection, held, dragged, children }: 
 
   const heldIds = held ? carriedBy(step, held) : [];
   const trails = trailsOf(step).filter(({ itemId }) => !heldIds.includes(itemId));
+  // Where everything moves at once, numbers help only someone who is editing.
+  const isNumbered = dragged !== undefined || ordersOf(step.paths).length > 1;
   return (
     <View
+      accessible
       role="img"
       aria-label={t(boardWords.court, { number: stepIndex + 1, total: stepCount })}
       style={{ width: projection.width, height: projection.height }}
     >
       <CourtDrawing projection={projection}>
-        <Trails trails={trails} weight={projection.shrink} />
+        <Trails trails={trails} items={step.items} weight={projection.shrink} />
       </CourtDrawing>
       {children}
-      <OrderNumbers trails={trails} items={step.items} projection={projection} />
+      {isNumbered && <OrderNumbers trails={trails} items={step.items} projection={projection} />}
       {step.items.map(({ id, kind }) => (
         <Piece key={id} id={id} kind={kind} poses={poses} projection={projection} />
       ))}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { G, Path, type PathProps } from 'react-native-svg';
-import { arrowsAlong } from '../../domain/board/arrows';
+import { arrowsAlong, shortOfPeople } from '../../domain/board/arrows';
 import type { Trail } from '../../domain/board/trails';
 import { grouped } from '../../domain/lists';
 import { itemColours } from '../../theme/court';
+import type { BoardItem } from '../../types/library';
 
 type Look = Pick<Trail, 'kind' | 'lob'>;
 
@@ -20,11 +21,11 @@ export function shaftLook({ kind, lob }: Look, weight: number): PathProps {
 }
 
 /** Arrows for a court layer. Those that look alike are one shape, which keeps a busy step cheap to draw. */
-export function Trails({ trails, weight }: { trails: Trail[]; weight: number }): ReactNode {
+export function Trails({ trails, items, weight }: { trails: Trail[]; items: BoardItem[]; weight: number }): ReactNode {
   return [...grouped(trails, ({ kind, lob }) => (lob ? 'lob' : kind))].map(([name, alike]) => {
     const look = shaftLook(alike[0] as Trail, weight);
     const { shafts, heads } = arrowsAlong(
-      alike.map(({ line }) => line),
+      alike.map(({ line }) => shortOfPeople(line, items)),
       weight,
     );
     return (

@@ -1,8 +1,8 @@
-import type { BoardStep, Point } from '../../types/library';
+import type { BoardItem, BoardStep, Point } from '../../types/library';
 import { heading, nearest, onCourt, shifted } from './court';
 import { along, firstMetres, lastOf, lengthOf, spacedAlong } from './curves';
 import { carriedBy, withGrip, type Grip } from './grips';
-import { trailsOf } from './trails';
+import { isPerson, trailsOf } from './trails';
 
 /** SVG path data, in metres. */
 export interface Arrows {
@@ -41,15 +41,26 @@ export function linesMovedBy(step: BoardStep, grip: Grip): Point[][] {
   return trailsOf({ items, paths: paths.filter(({ itemId }) => ids.includes(itemId)) }).map(({ line }) => line);
 }
 
-const SHORTEST_TO_CARRY_NUMBER = 3.5;
+const BODY_RADIUS = 0.55;
+
+/** A line that ends under someone stops short of them, so that its arrowhead shows. */
+export function shortOfPeople(line: Point[], items: BoardItem[]): Point[] {
+  const isCovered = nearest(items.filter(isPerson), lastOf(line), BODY_RADIUS / 2);
+  return isCovered ? firstMetres(line, lengthOf(line) - BODY_RADIUS) : line;
+}
+
+const SHORTEST_TO_CARRY_NUMBER = 5.2;
 const NUMBER_GAP = 0.55;
 const SHARES_FOR_NUMBER = [0.36, 0.64, 0.24, 0.76];
 
 /** On a long line or beside a short one, best first. */
 function placesForNumber(line: Point[]): Point[] {
-  if (lengthOf(line) >= SHORTEST_TO_CARRY_NUMBER) return SHARES_FOR_NUMBER.map((share) => along(line, share));
   const { x, y } = heading(along(line, 0), lastOf(line));
-  return [1, -1, 1.7, -1.7].map((side) => onCourt(shifted(along(line, 0.65), { x: y, y: -x }, side * NUMBER_GAP)));
+  const beside = [1, -1, 1.7, -1.7].map((side) =>
+    onCourt(shifted(along(line, 0.65), { x: y, y: -x }, side * NUMBER_GAP)),
+  );
+  const shares = lengthOf(line) >= SHORTEST_TO_CARRY_NUMBER ? SHARES_FOR_NUMBER : [];
+  return [...shares.map((share) => along(line, share)), ...beside];
 }
 
 /** Where each line's number goes: clear of the items and the other numbers, and of the other lines if it can be. */

@@ -18,7 +18,6 @@ export const attackDrills: Drill[] = [
       ['away', 2.6, 2],
       ['away', 7.6, 2],
       ['ball', 7, 2.6],
-      ['cone', 8, 0.9],
     ],
     steps: [
       {
@@ -36,8 +35,13 @@ export const attackDrills: Drill[] = [
           pt: 'A corta a bandeja para o canto e os dois sobem atrás dela.',
         },
         actions: [
-          [shot([9, 0], [9.6, 1.7]), run('D', [8.8, 1.9]), run('C', [4, 1.8])],
-          [run('A', [3.8, 12.8]), run('B', [8, 12.6])],
+          [
+            shot([9, 0], [9.6, 1.7]),
+            run('D', [8.8, 1.9]),
+            run('C', [4, 1.8]),
+            run('A', [3.2, 12.8]),
+            run('B', [8, 12.6]),
+          ],
         ],
       },
       {
@@ -63,7 +67,7 @@ export const attackDrills: Drill[] = [
     setUp: [
       ['home', 2.6, 12.8],
       ['home', 6.8, 18.1],
-      ['away', 1.9, 1.7],
+      ['away', 2.4, 2.6],
       ['away', 7.2, 2.2],
       ['ball', 7.5, 17.6],
     ],
@@ -74,7 +78,7 @@ export const attackDrills: Drill[] = [
           es: 'B saca hacia el cristal lateral y sube detrás de la bola.',
           pt: 'B serve para o vidro lateral e sobe atrás da bola.',
         },
-        actions: [[shot([0, 2.6], [0.6, 1.5]), run('B', [6.6, 14.4]), run('C', [1.4, 1.2])]],
+        actions: [[shot([0, 2.6], [0.7, 1.3]), run('B', [6.6, 14.4]), run('C', [1.6, 1.2])]],
       },
       {
         caption: {
@@ -84,7 +88,7 @@ export const attackDrills: Drill[] = [
         },
         actions: [
           [shot([5.6, 12.4]), run('B', [6.3, 12.9])],
-          [shot([1.2, 0], [0.7, 1.4]), run('D', [6, 1.9])],
+          [shot([3, 0], [2.5, 1.7]), run('D', [5.6, 1.9])],
         ],
       },
       {
@@ -130,14 +134,8 @@ export const attackDrills: Drill[] = [
           pt: 'B faz um balão cruzado e fundo. Quando ele passa, sobem juntos.',
         },
         actions: [
-          [high(shot([2, 1.6])), run('C', [2.9, 3.4]), run('D', [6.9, 3.8])],
-          [
-            shot([1.3, 0], [0.7, 1.5]),
-            run('C', [1.5, 1.2]),
-            run('D', [6.4, 2]),
-            run('A', [2.2, 12.8]),
-            run('B', [6.2, 12.8]),
-          ],
+          [high(shot([3.6, 2.2])), run('C', [1.4, 2]), run('D', [6.4, 2])],
+          [shot([2.9, 0], [2.2, 2.6]), run('A', [2.2, 12.8]), run('B', [6.2, 12.8])],
         ],
       },
       {
@@ -146,7 +144,7 @@ export const attackDrills: Drill[] = [
           es: 'La red es vuestra. Una volea profunda los deja atrás.',
           pt: 'A rede é vossa. Um vólei fundo mantém-nos atrás.',
         },
-        actions: [[shot([5.5, 12.2])], [shot([4, 0], [3.9, 1.1])]],
+        actions: [[shot([5.5, 12.2])], [shot([4, 0], [3.7, 1.5])]],
       },
     ],
   },
@@ -165,7 +163,7 @@ export const attackDrills: Drill[] = [
       ['home', 7.5, 18],
       ['away', 2.8, 7],
       ['away', 7.2, 7],
-      ['ball', 6.6, 7.6],
+      ['ball', 2.2, 7.6],
     ],
     steps: [
       {
@@ -176,7 +174,7 @@ export const attackDrills: Drill[] = [
         },
         actions: [
           [shot([3.3, 16.3]), run('A', [2.6, 16.8])],
-          [shot([7.9, 8.1]), run('D', [7.2, 7.5]), run('A', [3.4, 14.6]), run('B', [7.7, 14.8])],
+          [shot([7.9, 8.1]), run('D', [7.2, 7.5]), run('A', [2.8, 14.6]), run('B', [7.7, 14.8])],
         ],
       },
       {
@@ -185,7 +183,7 @@ export const attackDrills: Drill[] = [
           es: 'D tiene que levantar la volea. Entra y tómala en el aire.',
           pt: 'D tem de levantar o vólei. Avança e apanha-a no ar.',
         },
-        actions: [[shot([4.7, 12]), run('A', [4, 12.5]), run('B', [7.7, 12.6])]],
+        actions: [[shot([3.9, 12]), run('A', [3.2, 12.5]), run('B', [7.7, 12.6])]],
       },
       {
         caption: {
@@ -193,7 +191,7 @@ export const attackDrills: Drill[] = [
           es: 'A volea firme entre los dos, que pierden la red.',
           pt: 'A faz um vólei firme entre os dois, que perdem a rede.',
         },
-        actions: [[shot([5.2, 0], [5.3, 1.6]), run('C', [3, 2.2]), run('D', [6.2, 1.4])]],
+        actions: [[shot([6, 0], [6.4, 1.9]), run('C', [3, 2.2]), run('D', [7.3, 1.4])]],
       },
     ],
   },

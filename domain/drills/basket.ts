@@ -195,12 +195,12 @@ export const basketDrills: Drill[] = [
       pt: 'Os cones marcam a decisão. Atrás deles, bandeja e recuperar. À frente deles, smash chapado para a bola voltar ao teu campo depois do vidro.',
     },
     setUp: [
-      ['home', 7.2, 12.6],
+      ['home', 6.6, 12.6],
       ['home', 2.4, 17.6],
       ['home', 2.4, 19],
       ['coach', 3.6, 1.6],
       ['basket', 4.8, 2.4],
-      ['cone', 5.4, 14.4],
+      ['cone', 4.8, 14.4],
       ['cone', 9.3, 14.4],
     ],
     steps: [
@@ -212,7 +212,7 @@ export const basketDrills: Drill[] = [
         },
         actions: [
           [high(feed([8.2, 15.6])), run('A', [7.5, 16.1])],
-          [shot([0, 1.4], [0.8, 0], [1.3, 0.9]), run('A', [6.3, 13.6])],
+          [shot([0, 1.4], [0.8, 0], [1.3, 0.9]), run('A', [5.9, 13.8])],
         ],
       },
       {
@@ -226,7 +226,7 @@ export const basketDrills: Drill[] = [
       {
         caption: NEXT_PLAYER,
         actions: [
-          [run('A', [7.4, 16.6], [5.4, 19], [2.4, 19]), run('B', [4, 13.6], [7.2, 12.6]), run('C', [2.4, 17.6])],
+          [run('A', [7.4, 16.6], [5.4, 19], [2.4, 19]), run('B', [3.6, 13.6], [6.6, 12.6]), run('C', [2.4, 17.6])],
         ],
       },
     ],

@@ -38,14 +38,26 @@ export const defenceDrills: Drill[] = [
       },
       {
         caption: {
-          en: 'The same on the backhand. With time to spare, A lobs.',
-          es: 'Lo mismo de revés. Con tiempo de sobra, A tira un globo.',
-          pt: 'O mesmo de esquerda. Com tempo de sobra, A faz um balão.',
+          en: 'The same on the backhand: turn early, and wait for the glass.',
+          es: 'Lo mismo de revés: gira pronto y espera al cristal.',
+          pt: 'O mesmo de esquerda: roda cedo e espera pelo vidro.',
+        },
+        actions: [[shot([1.3, 20], [1, 18.3]), run('A', [1.9, 18.9])]],
+      },
+      {
+        caption: {
+          en: 'With time to spare, A lobs, and the pair takes the net.',
+          es: 'Con tiempo de sobra, A tira un globo y la pareja sube a la red.',
+          pt: 'Com tempo de sobra, A faz um balão e a dupla sobe à rede.',
         },
         actions: [
-          [shot([1.3, 20], [1, 18.3]), run('A', [1.9, 18.9])],
-          [high(shot([8.4, 1.8])), run('D', [7.6, 1.6]), run('C', [3.4, 2.4])],
-          [run('A', [3.4, 13]), run('B', [7.6, 13])],
+          [
+            high(shot([8.4, 1.8])),
+            run('D', [7.6, 1.6]),
+            run('C', [3.4, 2.4]),
+            run('A', [3.9, 13.6]),
+            run('B', [7.6, 13.4]),
+          ],
         ],
       },
     ],
@@ -92,7 +104,7 @@ export const defenceDrills: Drill[] = [
         },
         actions: [
           [shot([9.5, 20], [10, 18.6], [9.5, 17.2]), run('B', [8, 18.3], [8.7, 17.7])],
-          [high(shot([1.8, 1.8])), run('C', [2.6, 1.6]), run('D', [6.6, 2.4])],
+          [high(shot([8.6, 1.8])), run('C', [3.2, 2.4]), run('D', [7.7, 1.6])],
         ],
       },
     ],
@@ -112,7 +124,7 @@ export const defenceDrills: Drill[] = [
       ['home', 7.2, 12.8],
       ['away', 2.5, 2],
       ['away', 7.5, 2],
-      ['ball', 3.1, 2.6],
+      ['ball', 6.9, 2.6],
     ],
     steps: [
       {
@@ -123,11 +135,11 @@ export const defenceDrills: Drill[] = [
         },
         actions: [
           [
-            high(shot([3.3, 20], [3.3, 18.2])),
-            run('A', [2.4, 18.9]),
+            high(shot([3.2, 20], [2.8, 18.2])),
+            run('A', [1.9, 18.8]),
             run('B', [7, 17.6]),
             run('C', [2.6, 7]),
-            run('D', [6.8, 7]),
+            run('D', [7.4, 7]),
           ],
         ],
       },
@@ -137,7 +149,7 @@ export const defenceDrills: Drill[] = [
           es: 'Sale alta. A la baja por el medio y los dos avanzan.',
           pt: 'A bola sai alta. A bate para baixo, pelo meio, e os dois avançam.',
         },
-        actions: [[shot([5, 7.4]), run('D', [5.8, 7]), run('A', [3, 15.6]), run('B', [7, 15])]],
+        actions: [[shot([5, 7.4]), run('D', [5.8, 7]), run('A', [2.4, 15.6]), run('B', [7, 15])]],
       },
       {
         caption: {

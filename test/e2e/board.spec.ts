@@ -182,7 +182,8 @@ test('a basket drill is made by keys and buttons, with undo, mirror, steps and a
   await press(page, 'Delete step 1');
   await press(page, 'Back');
   await press(page, 'Keep editing');
-  await press(page, 'Save');
+await press(page, 'Save');
+await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible();
   await expect
     .poll(async () => (await stored()).steps)
     .toMatchObject([
