@@ -9,7 +9,7 @@ import { space } from '../../theme/tokens';
 import { FLOATING_CLEARANCE } from '../ui/IconButton';
 import { Txt } from '../ui/Txt';
 import { DraggedBlock } from './DraggedBlock';
-import { frameOf, HOUR_HEIGHT, MINUTE_HEIGHT, type GridBlock, type GridColumn } from './gridModel';
+import { frameOf, HOUR_HEIGHT, MINUTE_HEIGHT, ruleColour, type GridBlock, type GridColumn } from './gridModel';
 import { PlacedBlock } from './PlacedBlock';
 import { distanceBetween, SLOP, useBlockDrag, type PagePoint } from './useBlockDrag';
 import { useGridScroll } from './useGridScroll';
@@ -18,6 +18,8 @@ import { useSwipe } from './useSwipe';
 interface HourGridProps {
   columns: GridColumn[];
   blocks: GridBlock[];
+  /** Draws a line between columns. */
+  divided?: boolean;
   /** `minute` starts the half hour that was tapped. */
   onPressEmpty?(column: number, minute: number): unknown;
   onSwipe?(direction: 1 | -1): void;
@@ -28,7 +30,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const ROOMY_WIDTH = 84;
 
 /** The hours of a day against some columns, such as days or courts. It fills a `fixed` screen and scrolls by itself. */
-export function HourGrid({ columns, blocks, onPressEmpty, onSwipe }: HourGridProps): ReactNode {
+export function HourGrid({ columns, blocks, divided, onPressEmpty, onSwipe }: HourGridProps): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const { twelveHour } = useFormat();
@@ -57,6 +59,10 @@ export function HourGrid({ columns, blocks, onPressEmpty, onSwipe }: HourGridPro
       >
         <HourLines axisWidth={axisWidth} />
         <View {...handlers} style={[styles.canvas, { left: axisWidth }]}>
+          {divided &&
+            columns.map(({ key }, column) => (
+              <View key={key} style={[styles.divider, { left: column * columnWidth }]} />
+            ))}
           {onPressEmpty && (
             <EmptySpace
               onTap={({ locationX, locationY }) =>
@@ -133,7 +139,8 @@ const useStyles = themed((palette) => ({
   hours: { paddingTop: space.s, paddingBottom: FLOATING_CLEARANCE },
   hour: { height: HOUR_HEIGHT, flexDirection: 'row' },
   hourLabel: { marginTop: -space.s, fontSize: 11 },
-  rule: { flex: 1, height: 1, backgroundColor: palette.isDark ? palette.card : palette.border },
+  rule: { flex: 1, height: 1, backgroundColor: ruleColour(palette) },
+  divider: { position: 'absolute', width: 1, height: '100%', backgroundColor: ruleColour(palette) },
   canvas: { position: 'absolute', top: space.s, right: 0, height: HOURS.length * HOUR_HEIGHT },
   now: { height: 2, borderRadius: 1, backgroundColor: palette.accent, pointerEvents: 'none' },
 }));

@@ -11,6 +11,7 @@ import { Txt } from '../ui/Txt';
 import { BlockFace } from './BlockFace';
 import { DayNumber } from './DayNumber';
 import { spokenEntry } from './entries';
+import { ruleColour } from './gridModel';
 import { MonthWeeks, type MonthDay, type MonthProps } from './MonthWeeks';
 
 const NUMBER_HEIGHT = 34;
@@ -72,7 +73,7 @@ const useStyles = themed((palette) => ({
     marginRight: -1,
     marginBottom: -1,
     borderWidth: 1,
-    borderColor: palette.isDark ? palette.card : palette.border,
+    borderColor: ruleColour(palette),
   },
   number: {
     height: NUMBER_HEIGHT,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { DAY_MINUTES, type GridPlace, type Lane } from '../../domain/hourGrid';
-import type { Tone } from '../../theme/tokens';
+import type { Palette, Tone } from '../../theme/tokens';
 
 export const HOUR_HEIGHT = 56;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
@@ -37,6 +37,8 @@ export interface GridBlock extends BlockContent, GridPlace {
   /** Lets it be dragged and stretched. */
   onMove?(place: GridPlace): unknown;
 }
+
+export const ruleColour = ({ isDark, card, border }: Palette): string => (isDark ? card : border);
 
 export const heightOf = ({ from, to }: GridPlace): number =>
   Math.max(LEAST_HEIGHT, (Math.min(to, DAY_MINUTES) - from) * MINUTE_HEIGHT);

@@ -62,7 +62,7 @@ export function ClassFields({ form, sessionId }: { form: Form<ClassDraft>; sessi
         />
       </RowPanel>
       {!sessionId && <RepeatFields form={form} span={span} />}
-      {span && <PlacePicker {...form.bind('place')} span={span} sessionId={sessionId} />}
+      {span && <PlacePicker {...form.bind('place')} span={span} sessionId={sessionId} failure={form.failure} />}
       {levels.length > 0 && <LevelPicker label={t(words.level)} levels={levels} {...form.bind('levelId')} />}
       <Section title={t(classWords.players, { taken: playerIds.length, capacity })}>
         <Loaded live={roster} compact>
