@@ -5,7 +5,7 @@ export function initialsOf(name: string): string {
   const letters = name
     .trim()
     .split(/\s+/)
-    .map((word) => [...word][0] ?? '');
+    .flatMap((word) => word.match(/[\p{L}\d]/u) ?? []);
   return letters.slice(0, 2).join('').toUpperCase();
 }
 
