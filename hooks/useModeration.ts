@@ -10,22 +10,19 @@ import { useAction, type Action } from './useAction';
 import { useForm, type Form } from './useForm';
 import { useT } from './useT';
 
-const storeBlock = (userId: string, { id: blockedId, name, username }: Partner): Promise<void> =>
-  write((batch) => batch.set('blocks', { id: blockId(userId, blockedId), userId, blockedId, name, username }));
-
 export function useUnblock(): Action<[blockedId: string]> {
   const { id } = useMe();
   return useAction((blockedId: string) => write((batch) => batch.delete('blocks', blockId(id, blockedId))));
 }
 
-export function useBlock(partner: Partner): Action {
+export function useBlock({ id: blockedId, name, username }: Partner): Action {
   const t = useT();
-  const { id } = useMe();
+  const userId = useMe().id;
   const unblock = useUnblock();
   return useAction(async () => {
-    await storeBlock(id, partner);
-    const action = { label: t(common.undo), run: () => unblock.run(partner.id) };
-    toast(t(words.isBlocked, { name: partner.name }), { action });
+    await write((batch) => batch.set('blocks', { id: blockId(userId, blockedId), userId, blockedId, name, username }));
+    const action = { label: t(common.undo), run: () => unblock.run(blockedId) };
+    toast(t(words.isBlocked, { name }), { action });
   });
 }
 
@@ -36,21 +33,18 @@ type ReportValues = Pick<MessageReport, 'threadId' | 'messageId' | 'details'> & 
 
 export function useReportForm(
   about: Pick<MessageReport, 'threadId' | 'messageId'>,
-  partner: Partner,
+  block: Action,
   onDone: () => void,
 ): Form<ReportValues> {
   const t = useT();
-  const { id } = useMe();
-  return useForm<ReportValues, void>({
+  return useForm<ReportValues, boolean>({
     initialValues: { ...about, details: '', alsoBlock: false },
     schema: reportSchema,
-    async onSubmit({ alsoBlock, ...report }) {
-      await call('reportMessage', reportSchema.cast(report));
-      if (alsoBlock) await storeBlock(id, partner);
-    },
-    onSaved() {
+    onSubmit: ({ alsoBlock, ...report }) => call('reportMessage', reportSchema.cast(report)).then(() => alsoBlock),
+    onSaved(alsoBlock) {
       onDone();
       toast(t(words.reported));
+      if (alsoBlock) void block.run();
     },
   });
 }

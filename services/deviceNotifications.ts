@@ -17,15 +17,26 @@ export type Permission = 'granted' | 'denied' | 'undetermined';
 const CHANNEL = 'notices';
 const isAndroid = Platform.OS === 'android';
 
-export const notificationPermission = async (): Promise<Permission> => (await getPermissionsAsync()).status;
+/** Android reports "denied" until it has asked, so the status alone does not tell. */
+export async function notificationPermission(): Promise<Permission> {
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Android neither asks nor shows anything until the app has a channel. */
+async function prepareChannel(): Promise<void> {
+  if (isAndroid) await setNotificationChannelAsync(CHANNEL, { name: 'Canasto', importance: AndroidImportance.HIGH });
+}
 
 export async function askNotificationPermission(): Promise<Permission> {
-  // Android shows its question only once the app has a channel.
-  if (isAndroid) await setNotificationChannelAsync(CHANNEL, { name: 'Canasto', importance: AndroidImportance.HIGH });
-  return (await requestPermissionsAsync()).status;
+  await prepareChannel();
+  await requestPermissionsAsync();
+  return notificationPermission();
 }
 
 export async function showOnDevice(push: PushMessage): Promise<void> {
+  await prepareChannel();
   await scheduleNotificationAsync({
     identifier: push.id,
     content: { title: push.title, body: push.body, sound: true, data: { push } },

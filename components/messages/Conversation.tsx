@@ -94,6 +94,7 @@ function OpenThread({ thread, blocks, window, messageId }: OpenThreadProps): Rea
           threadId={thread.id}
           partner={partner}
           messages={reporting}
+block={block}
           onClose={() => setReporting(undefined)}
         />
       )}

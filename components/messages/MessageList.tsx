@@ -10,6 +10,7 @@ import type { PagedWindow } from '../../hooks/useMessageWindow';
 import { useNow } from '../../hooks/useNow';
 import { useOnline } from '../../hooks/useOnline';
 import { useT } from '../../hooks/useT';
+import { useUnreadByThread } from '../../hooks/useUnreadMessageCount';
 import { messageWords as words } from '../../i18n/messages';
 import { size, space } from '../../theme/tokens';
 import { DAY, type Instant } from '../../types/basics';
@@ -43,6 +44,7 @@ export function MessageList({ threadId, partner, window, sending, messageId }: M
   const [openAt] = useState(() => messages.findIndex(({ id }) => id === messageId));
   const [isAway, setAway] = useState(false);
   const seenUpTo = useReadMarker(threadId, partner.id) ?? 0;
+  const unread = useUnreadByThread()[threadId];
   useReading(threadId, messages);
 
   const shown: ShownMessage[] = hasNewer ? messages : [...messages, ...sending.outgoing];
@@ -112,7 +114,7 @@ export function MessageList({ threadId, partner, window, sending, messageId }: M
       />
       {(isAway || hasNewer) && (
         <View style={styles.toLatest}>
-          <IconButton icon="chevron-down" label={t(words.toLatest)} onPress={showEnd} />
+          <IconButton icon="chevron-down" label={t(words.toLatest)} count={unread} onPress={showEnd} />
         </View>
       )}
     </View>

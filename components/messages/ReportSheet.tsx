@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { previewOf, type Partner } from '../../domain/threads';
+import type { Action } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useReportForm } from '../../hooks/useModeration';
 import { useT } from '../../hooks/useT';
@@ -21,14 +22,15 @@ interface ReportSheetProps {
   partner: Partner;
   /** The partner's, oldest first. */
   messages: Message[];
+  block: Action;
   onClose(): void;
 }
 
-export function ReportSheet({ threadId, partner, messages, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({ threadId, partner, messages, block, onClose }: ReportSheetProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const [offered, setOffered] = useState(FIRST_OFFERED);
-  const form = useReportForm({ threadId, messageId: messages.at(-1)?.id ?? '' }, partner, onClose);
+  const form = useReportForm({ threadId, messageId: messages.at(-1)?.id ?? '' }, block, onClose);
   return (
     <FormSheet
       title={t(words.reportNamed, { name: partner.name })}
