@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
+import { useStore } from 'zustand';
 import { useMe } from '../context/account';
 import { readingStore } from '../context/reading';
 import { adapters } from '../services/adapters';
@@ -51,6 +52,8 @@ export function useArrivedPush(): ArrivedPush | undefined {
       }),
     [],
   );
+  const openThreadId = useStore(readingStore, (reading) => reading.openThreadId);
+  if (openThreadId && openThreadId === arrived?.threadId) setArrived(undefined);
   return arrived;
 }
 

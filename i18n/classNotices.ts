@@ -39,7 +39,7 @@ export const classNoticeTitles = phrases<ClassNews['kind'] | 'mixed'>({
 });
 
 export const classNoticeLines = phrases({
-  without: { en: 'No longer on {{when}}', es: 'Ya no vas: {{when}}', pt: 'Já não vais: {{when}}' },
+  without: { en: 'Removed: {{when}}', es: 'Ya no vas: {{when}}', pt: 'Já não vais: {{when}}' },
   was: { en: 'Was: {{when}}', es: 'Antes: {{when}}', pt: 'Antes: {{when}}' },
   more: {
     en: 'And {{count}} more, until {{day}}',

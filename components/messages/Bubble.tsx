@@ -57,7 +57,7 @@ export function Bubble({ message, author, isMine, highlighted, receipt, sending 
           </Txt>
         ) : (
           <Txt kind="caption" style={styles.stamp}>
-            {dotted(format.time(sentAt), progress && t(deliveryWords[progress]))}
+            {dotted(highlighted ? format.dayTime(sentAt) : format.time(sentAt), progress && t(deliveryWords[progress]))}
           </Txt>
         )}
       </View>

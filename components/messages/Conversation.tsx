@@ -94,7 +94,7 @@ function OpenThread({ thread, blocks, window, messageId }: OpenThreadProps): Rea
           threadId={thread.id}
           partner={partner}
           messages={reporting}
-block={block}
+          block={block}
           onClose={() => setReporting(undefined)}
         />
       )}

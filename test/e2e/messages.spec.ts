@@ -149,18 +149,15 @@ test('a stranger is found by username, reported and blocked; their refused messa
   await expect(text(ana, 'This is required.')).toBeVisible();
   await ana.getByRole('radio', { name: 'Spam' }).click();
   await ana.getByRole('switch', { name: 'Also block them' }).click();
-  await ana.screenshot({ path: '/tmp/canasto/messages-s1.png' });
   await press(ana, 'Send report');
   await expect(text(ana, 'This conversation is hidden')).toBeVisible();
   await expect(text(ana, 'You blocked Hugo Marín')).toBeVisible();
   expect(await db.find(latestMessageReports(1))).toMatchObject([{ text: 'Cheap rackets', reason: 'spam' }]);
   await press(ana, 'Back');
   await expect(text(ana, 'No conversations yet')).toBeVisible();
-  await ana.screenshot({ path: '/tmp/canasto/messages-s2.png' });
 
   await say(hugo, 'Sorry about that');
   await expect(bubble(hugo, 'Sorry about that')).toContainText('you can’t message this person');
-  await hugo.screenshot({ path: '/tmp/canasto/messages-s3.png' });
   await hugo.reload();
   await expect(bubble(hugo, 'Sorry about that')).toContainText('Not sent');
   expect(await stored()).toEqual(['Cheap rackets']);
@@ -179,7 +176,6 @@ test('a stranger is found by username, reported and blocked; their refused messa
   await expect(text(hugo, /^No connection\. Showing/)).toBeVisible();
   await say(hugo, 'Are we good?');
   await expect(hugo.getByRole('alert')).toHaveText(/No connection$/);
-  await hugo.screenshot({ path: '/tmp/canasto/messages-s4.png' });
   await expect(composer(hugo)).toHaveValue('Are we good?');
   await hugo.context().setOffline(false);
   await expect(text(hugo, /^No connection\. Showing/)).toBeHidden();

@@ -9,7 +9,10 @@ test('a player sees cancellations by push, inbox or the class itself, and the co
   open,
 }) => {
   const coach = await addCoach();
-  const [{ account, player }, guest] = await Promise.all([addStudent(coach), addPlayer(coach, { phone: '+34600111222' })]);
+  const [{ account, player }, guest] = await Promise.all([
+    addStudent(coach),
+    addPlayer(coach, { phone: '+34600111222' }),
+  ]);
   const [byPush, byInbox, byClass] = await Promise.all(
     ['Lobs', 'Walls', 'Volleys'].map((title, index) =>
       addSession(coach, { title, start: inDays(4 + index), playerIds: [player.id, guest.id] }),
@@ -26,7 +29,6 @@ test('a player sees cancellations by push, inbox or the class itself, and the co
   await cancel(byPush);
   await expect(unaware).toContainText(/Ana García.*Has not opened the notice.*Bruno Sá.*tell them yourself/);
   await banner.waitFor();
-  await ana.screenshot({ path: '/tmp/canasto/messages-s5.png' });
   await banner.getByText('Carla Ruiz canceled Lobs').click();
   await expect(ana).toHaveURL(new RegExp(byPush.id));
   await expect(unaware).not.toContainText('Ana García');
@@ -58,8 +60,6 @@ test('a coach sets the reminder, is told of blocked alerts, and ends the registr
   await press(page, 'Back');
   await openTab(page, 'More');
   await expect(text(page, 'Alerts are blocked')).toBeVisible();
-  await text(page, 'Alerts are blocked').scrollIntoViewIfNeeded();
-  await page.screenshot({ path: '/tmp/canasto/messages-s6.png' });
 
   await text(page, '30 h before').click();
   await inspect(page, 'reminders');

@@ -77,6 +77,22 @@ test('a whole series is one notice, and reading its cancellation shows on every 
   expect(await seenBy()).toEqual(Array(6).fill(player.id));
 });
 
+test('a player who loses some dates and keeps a moved one hears both in one notice', async () => {
+  const [lost, kept] = await Promise.all([addClass('2029-01-29 18:00'), addClass('2029-01-31 18:00')]);
+  const changes = [
+    { before: lost, after: { ...lost, playerIds: [] } },
+    { before: kept, after: { ...kept, place: { ...PLACE, courtName: 'Court 5' } } },
+  ];
+  await (await contextHere()).transact((tx) => notices.on.sessionsChanged({ changes, announce: true }, tx));
+  expect((await inbox()).map((words) => words.split('\n'))).toEqual([
+    [
+      'Carla Ruiz changed your classes',
+      'Removed: Net play · Mon 29 Jan, 18:00–19:00 · Club Norte, Court 2',
+      'Net play · Wed 31 Jan, 18:00–19:00 · Club Norte, Court 5',
+    ],
+  ]);
+});
+
 test('a leaving coach’s players are told before the roster is erased', async () => {
   await addClass('2029-01-29 18:00');
   await patch('users', coach.id, { status: 'closing' });

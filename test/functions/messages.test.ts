@@ -218,11 +218,13 @@ test('a report keeps a copy and emails the moderator once; the operator lists it
   expect(await open(coach, ana)).toMatchObject({ id: thread.id });
 });
 
-test('a thread follows a new name, is in each member’s download, and goes with either account', async () => {
-  const thread = await addThread(coach, ana);
+test('a thread follows a joining and a new name, is in a download, and goes with either account', async () => {
+  const thread = await addThread(coach, ana, { areStrangers: true });
   await say(thread, ana, 'See you');
   await untilUnread(coach, thread, 1);
   const context = await contextHere();
+  await context.transact((tx) => messages.on.playerJoined({ player: entry, account: ana }, tx));
+  expect(await db.get('threads', thread.id)).toMatchObject({ areStrangers: false });
   await context.transact((tx) => messages.on.accountEdited({ account: { ...coach, name: 'Carla Soler' } }, tx));
   expect(await messages.privacy.exportMore(ana, context)).toMatchObject({
     conversations: [{ with: { name: 'Carla Soler' }, messages: [{ text: 'See you' }] }],
