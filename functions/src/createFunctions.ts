@@ -29,13 +29,9 @@ function gather<T>(partOf: (subject: (typeof subjects)[number]) => Record<string
 
 export const jobs = gather((subject) => subject.jobs);
 
-export function connectAdmin(): void {
-  getFirestore(initializeApp()).settings({ ignoreUndefinedProperties: true });
-}
-
 /** Turns the subjects into Cloud Functions, by name. */
 export function createFunctions({ secrets, adapters }: Deployment): Record<string, unknown> {
-  connectAdmin();
+  getFirestore(initializeApp()).settings({ ignoreUndefinedProperties: true });
   const options = { region: FUNCTIONS_REGION, secrets, maxInstances: 10, memory: '512MiB' as const };
   const context = () => createContext(adapters(), subjects);
   const handlers = new Map(gather((subject) => subject.calls as Record<string, Handler<Contract>>));

@@ -39,7 +39,7 @@ export interface Writer {
   delete(collection: CollectionName, key: RecordKey): void;
 }
 
-export const { arrayUnion, arrayRemove, increment } = FieldValue;
+export const { arrayUnion, arrayRemove } = FieldValue;
 
 export const newId = (): string => getFirestore().collection('ids').doc().id;
 
