@@ -73,7 +73,7 @@ export interface SharedEvaluation extends EvaluationView {
 }
 
 /** Its id is the coach's. */
-export interface EvaluationSettings {
+interface EvaluationSettings {
   id: string;
   frequencyDays: number;
 }

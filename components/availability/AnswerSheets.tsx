@@ -36,7 +36,7 @@ export function AcceptSheet({ request, onClose }: AnswerSheetProps): ReactNode {
   return (
     <Sheet title={t(words.acceptTitle)} onClose={onClose} footer={footer}>
       <RequestLines request={request} detail={request.playerName} />
-      <PlacePicker value={place} onChange={setPlace} span={requestSpan(request)} />
+      <PlacePicker failure={failure} value={place} onChange={setPlace} span={requestSpan(request)} />
     </Sheet>
   );
 }
@@ -75,7 +75,9 @@ export function SuggestSheet({ request, onClose }: AnswerSheetProps): ReactNode 
           </SlotPicker>
         )}
       </Loaded>
-      {start ? <PlacePicker value={place} onChange={setPlace} span={spanFrom(start, request.durationMin)} /> : null}
+      {start ? (
+        <PlacePicker failure={failure} value={place} onChange={setPlace} span={spanFrom(start, request.durationMin)} />
+      ) : null}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
 
-export interface StarPlotProps {
+interface StarPlotProps {
   /** Spaced evenly, so that two on one day stay apart. */
   stars: number[];
   /** By index into `stars`. */
