@@ -4,7 +4,6 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
 import { FailureNote, Note } from '../../components/ui/Note';
 import { useLeave } from '../../context/pane';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExerciseForm, useExerciseToEdit } from '../../hooks/useExerciseEditing';
 import { useParams } from '../../hooks/useParams';
 import { useT } from '../../hooks/useT';
@@ -26,11 +25,11 @@ export function BoardScreen(): ReactNode {
 function DiagramForm({ exercise }: { exercise: Exercise }): ReactNode {
   const t = useT();
   const form = useExerciseForm(exercise, useLeave());
-  useDiscardGuard(form.dirty);
   return (
     <BoardEditor
       {...form.bind('board')}
       title={exercise.name}
+      dirty={form.dirty}
       finish={
         <IconButton
           icon="checkmark"

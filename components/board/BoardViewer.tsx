@@ -7,8 +7,9 @@ import { useWide } from '../../hooks/useWide';
 import { stepTypeNames } from '../../i18n/board';
 import { size, space } from '../../theme/tokens';
 import type { Board } from '../../types/library';
-import { Column, Line } from '../ui/Stack';
+import { Line } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
+import { BoardLayout } from './BoardLayout';
 import { CourtFrame } from './CourtFrame';
 import { PlaybackPanel } from './PlaybackPanel';
 import { Scene } from './Scene';
@@ -33,8 +34,11 @@ export function BoardViewer({ board, autoplay, onFullScreen }: BoardViewerProps)
   }
 
   return (
-    <Column gap="xs" grow>
-      <CourtFrame>{(projection) => <Scene board={board} playback={playback} projection={projection} />}</CourtFrame>
+    <BoardLayout
+      court={
+        <CourtFrame>{(projection) => <Scene board={board} playback={playback} projection={projection} />}</CourtFrame>
+      }
+    >
       <Line style={styles.steps}>
         <StepStrip count={playback.stepCount} current={playback.stepIndex} onPick={playback.playStep} />
       </Line>
@@ -45,7 +49,7 @@ export function BoardViewer({ board, autoplay, onFullScreen }: BoardViewerProps)
           </Txt>
         </View>
       </PlaybackPanel>
-    </Column>
+    </BoardLayout>
   );
 }
 

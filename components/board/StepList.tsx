@@ -47,7 +47,7 @@ export function StepList({ editing, onPicked }: { editing: BoardEditing; onPicke
         leading={<CourtThumbnail step={step} />}
         title={nameOf(entry)}
         subtitle={step.caption || t(stepTypeNames[step.type])}
-        selected={index === playback.stepIndex}
+        tone={index === playback.stepIndex ? 'accent' : undefined}
         onPress={() => {
           playback.restAt(index);
           onPicked?.();

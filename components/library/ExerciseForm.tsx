@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useExerciseForm } from '../../hooks/useExerciseEditing';
 import { useLevels } from '../../hooks/useRoster';
 import { useT } from '../../hooks/useT';
@@ -10,9 +9,8 @@ import { libraryWords as words } from '../../i18n/library';
 import { DIFFICULTIES, type Exercise } from '../../types/library';
 import { BoardEditor } from '../board/BoardEditor';
 import { PickMany, PickOne } from '../ui/Choices';
-import { FormFooter } from '../ui/Forms';
+import { FormScreen } from '../ui/Forms';
 import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
 import { TextBox } from '../ui/TextBox';
 import { DiagramField } from './DiagramField';
 
@@ -23,7 +21,6 @@ export function ExerciseForm({ exercise, onSaved }: { exercise?: Exercise; onSav
   const form = useExerciseForm(exercise, onSaved);
   const [drawing, setDrawing] = useState(false);
   const closeBoard = (): void => setDrawing(false);
-  useDiscardGuard(form.dirty);
 
   useEffect(() => {
     if (!drawing || Platform.OS !== 'android') return undefined;
@@ -39,13 +36,14 @@ export function ExerciseForm({ exercise, onSaved }: { exercise?: Exercise; onSav
       <BoardEditor
         {...form.bind('board')}
         title={form.values.name.trim() || t(boardWords.title)}
+        dirty={form.dirty}
         onBack={closeBoard}
         finish={<IconButton icon="checkmark" label={t(common.done)} onPress={closeBoard} />}
       />
     );
   }
   return (
-    <Screen title={t(exercise ? words.edit : words.create)} width="form" footer={<FormFooter form={form} />}>
+    <FormScreen title={t(exercise ? words.edit : words.create)} form={form}>
       <TextBox label={t(common.name)} {...form.bind('name')} />
       <DiagramField {...form.bind('board')} onOpen={() => setDrawing(true)} />
       <PickOne
@@ -62,6 +60,6 @@ export function ExerciseForm({ exercise, onSaved }: { exercise?: Exercise; onSav
         />
       )}
       <TextBox label={t(words.description)} multiline {...form.bind('description')} />
-    </Screen>
+    </FormScreen>
   );
 }
