@@ -71,9 +71,9 @@ export const rankReasons = phrases<RankReason>({
   sameLevel: { en: 'Same level', es: 'Mismo nivel', pt: 'Mesmo nível' },
   otherLevel: { en: 'Another level', es: 'Otro nivel', pt: 'Outro nível' },
   makeUp: { en: 'Owed a make-up', es: 'Tiene una recuperación', pt: 'Tem uma compensação' },
-  side: { en: 'Plays the missing side', es: 'Juega en el lado que falta', pt: 'Joga no lado em falta' },
+  side: { en: 'Side needed', es: 'Lado que falta', pt: 'Lado em falta' },
   free: { en: 'Free then', es: 'Disponible', pt: 'Disponível' },
-  notAsked: { en: 'Not asked lately', es: 'Sin invitaciones recientes', pt: 'Sem convites recentes' },
+  askedLately: { en: 'Asked lately', es: 'Invitación reciente', pt: 'Convite recente' },
   silent: { en: 'Did not answer', es: 'No respondió', pt: 'Não respondeu' },
   withdrawn: { en: 'Invitation withdrawn', es: 'Invitación retirada', pt: 'Convite retirado' },
 });
@@ -132,12 +132,12 @@ export const invitationRefusals = phrases({
   classFull: classRefusals.classFull,
   tooLate: {
     en: 'An invitation would arrive with less notice than your restrictions allow.',
-    es: 'La invitación llegaría con menos antelación de la que permiten tus restricciones.',
+    es: 'La invitación llegaría con menos antelación de la que permiten tus límites.',
     pt: 'O convite chegaria com menos antecedência do que as tuas restrições permitem.',
   },
   classLimit: {
     en: 'This class has sent as many invitations as your restrictions allow.',
-    es: 'Esta clase ya ha enviado todas las invitaciones que permiten tus restricciones.',
+    es: 'Esta clase ya ha enviado todas las invitaciones que permiten tus límites.',
     pt: 'Esta aula já enviou todos os convites que as tuas restrições permitem.',
   },
   batchLimit: {
@@ -146,8 +146,8 @@ export const invitationRefusals = phrases({
       other: 'Your restrictions allow {{count}} invitations now.',
     },
     es: {
-      one: 'Tus restricciones permiten ahora 1 invitación.',
-      other: 'Tus restricciones permiten ahora {{count}} invitaciones.',
+      one: 'Tus límites permiten ahora 1 invitación.',
+      other: 'Tus límites permiten ahora {{count}} invitaciones.',
     },
     pt: {
       one: 'As tuas restrições permitem agora 1 convite.',
@@ -178,7 +178,7 @@ export const invitationNotices = phrases({
       other: '{{title}}, {{when}}. {{count}} invitations went out.',
     },
     es: {
-      zero: '{{title}}, {{when}}. Con tus restricciones no se ha podido invitar a nadie.',
+      zero: '{{title}}, {{when}}. Con tus límites no se ha podido invitar a nadie.',
       one: '{{title}}, {{when}}. Se envió 1 invitación.',
       other: '{{title}}, {{when}}. Se enviaron {{count}} invitaciones.',
     },

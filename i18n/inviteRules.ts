@@ -1,7 +1,7 @@
 import { phrases } from './translate';
 
 export const inviteRulesWords = phrases({
-  title: { en: 'Invitation restrictions', es: 'Restricciones de invitaciones', pt: 'Restrições de convites' },
+  title: { en: 'Invitation restrictions', es: 'Límites de invitaciones', pt: 'Restrições de convites' },
   automatic: { en: 'Auto', es: 'Auto', pt: 'Auto' },
   autoFill: {
     en: 'Fill seats automatically',

@@ -79,7 +79,7 @@ export interface SeatSearch {
 }
 
 export type RankReason =
-  'waiting' | 'sameLevel' | 'otherLevel' | 'makeUp' | 'side' | 'free' | 'notAsked' | 'silent' | 'withdrawn';
+  'waiting' | 'sameLevel' | 'otherLevel' | 'makeUp' | 'side' | 'free' | 'askedLately' | 'silent' | 'withdrawn';
 export type SkipReason =
   'droppedOut' | 'invited' | 'declined' | 'excluded' | 'unreachable' | 'unavailable' | 'dayLimit';
 

@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { fold, searchFor } from '../../domain/text';
 import { useT } from '../../hooks/useT';
-import { common } from '../../i18n/common';
 import { invitationWords } from '../../i18n/invitations';
-import { Button } from '../ui/Button';
+import { FirstRows } from '../roster/FirstRows';
 import { Note } from '../ui/Note';
-import { RowPanel } from '../ui/Panel';
 import { SearchBox } from '../ui/SearchBox';
 
 interface NameListProps<T> {
@@ -16,8 +14,6 @@ interface NameListProps<T> {
   children(person: T): ReactNode;
 }
 
-const PAGE = 30;
-
 /** A card with a row a person, which stays short however long the roster is. */
 export function NameList<T extends { name: string }>({
   people,
@@ -26,7 +22,6 @@ export function NameList<T extends { name: string }>({
 }: NameListProps<T>): ReactNode {
   const t = useT();
   const [search, setSearch] = useState('');
-  const [shown, setShown] = useState(shownAtFirst);
   const matches = searchFor(search);
   const found = search ? people.filter(({ name }) => matches(fold(name))) : people;
   return (
@@ -35,11 +30,12 @@ export function NameList<T extends { name: string }>({
         <SearchBox label={t(invitationWords.search)} value={search} onChange={setSearch} />
       )}
       {found.length > 0 ? (
-        <RowPanel>{found.slice(0, shown).map(children)}</RowPanel>
+        <FirstRows items={found} shownAtFirst={shownAtFirst}>
+          {children}
+        </FirstRows>
       ) : (
         <Note text={t(invitationWords.noMatch)} />
       )}
-      {found.length > shown && <Button kind="link" label={t(common.showMore)} onPress={() => setShown(shown + PAGE)} />}
     </>
   );
 }

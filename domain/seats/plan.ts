@@ -90,7 +90,7 @@ function assessor(facts: SeatFacts, arrivesAt: Instant): (player: Player) => Ass
       makeUp: facts.makeUpIds.has(player.id),
       side: side !== null && (player.side === side || player.side === 'both'),
       free: fit === 'free',
-      notAsked: askedAt.length === 0,
+      askedLately: askedAt.length > 0,
       silent: sent.some(({ status }) => status === 'open'),
       withdrawn: sent.some(({ status }) => status === 'withdrawn'),
     };

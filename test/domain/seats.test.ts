@@ -85,17 +85,17 @@ describe('the ranking', () => {
       makeUpIds: new Set(['owed']),
     });
     expect(candidates.map(({ name, reasons }) => `${name}: ${reasons.join(' ')}`)).toEqual([
-      'waitedFirst: waiting otherLevel notAsked',
-      'waitedLast: waiting sameLevel notAsked',
-      'owed: sameLevel makeUp notAsked',
-      'rightSide: sameLevel side notAsked',
-      'free: sameLevel free notAsked',
-      'neverAsked: sameLevel notAsked',
-      'askedLastWeek: sameLevel',
-      'askedYesterday: sameLevel',
-      'oneDown: otherLevel side notAsked',
-      'twoUp: otherLevel notAsked',
-      'noLevel: otherLevel notAsked',
+      'waitedFirst: waiting otherLevel',
+      'waitedLast: waiting sameLevel',
+      'owed: sameLevel makeUp',
+      'rightSide: sameLevel side',
+      'free: sameLevel free',
+      'neverAsked: sameLevel',
+      'askedLastWeek: sameLevel askedLately',
+      'askedYesterday: sameLevel askedLately',
+      'oneDown: otherLevel side',
+      'twoUp: otherLevel',
+      'noLevel: otherLevel',
     ]);
   });
 

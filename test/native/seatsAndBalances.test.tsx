@@ -4,7 +4,7 @@ import { mountApp } from './mountApp';
 import { academy } from './sampleStore';
 
 const PATIENT = { timeout: 10_000 };
-const tap = async (words) => fireEvent.press(await screen.findByText(words, {}, PATIENT));
+const tap = async (words) => void fireEvent.press(await screen.findByText(words, {}, PATIENT));
 const answering = (answers) =>
   call.mockImplementation((name) => (name in answers ? Promise.resolve(answers[name]) : new Promise(() => {})));
 const called = (name, input) =>
