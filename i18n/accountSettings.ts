@@ -110,9 +110,9 @@ export const leavingWords = phrases({
     pt: 'As tuas próximas aulas são canceladas e os jogadores avisados. As fichas dos teus jogadores, aulas, avaliações e exercícios são eliminados. Não pode ser anulado.',
   },
   playerDeleteBody: {
-    en: 'Your seats in future classes are freed and your data is deleted. Your coaches keep past attendance, without your name. This cannot be undone.',
-    es: 'Tus plazas en próximas clases quedan libres y tus datos se eliminan. Tus entrenadores conservan la asistencia pasada, sin tu nombre. No se puede deshacer.',
-    pt: 'Os teus lugares nas próximas aulas ficam livres e os teus dados são eliminados. Os teus treinadores ficam com as presenças passadas, sem o teu nome. Não pode ser anulado.',
+    en: 'Your seats in future classes are freed and your data is deleted. Your coaches keep past attendance, evaluations and payments, without your name. This cannot be undone.',
+    es: 'Tus plazas en próximas clases quedan libres y tus datos se eliminan. Tus entrenadores conservan la asistencia, las evaluaciones y los pagos anteriores, sin tu nombre. No se puede deshacer.',
+    pt: 'Os teus lugares nas próximas aulas ficam livres e os teus dados são eliminados. Os teus treinadores ficam com as presenças, avaliações e pagamentos anteriores, sem o teu nome. Não pode ser anulado.',
   },
   deleted: { en: 'Your account is deleted.', es: 'Tu cuenta se ha eliminado.', pt: 'A tua conta foi eliminada.' },
 });
