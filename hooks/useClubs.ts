@@ -26,19 +26,7 @@ export function useCoachedClubs(): Live<Club[]> {
 }
 
 /** Null for anyone but a member. */
-export function useClub(clubId: string): Live<Club | null> {
-  const isMember = useMemberships().data?.some((one) => one.clubId === clubId && one.status === 'member');
-  const club = useLiveRecord('clubs', clubId, { persist: true });
-
-  // Firestore ends a listener that it refuses, so someone who is approved afterwards needs a new one.
-  const wasRefused = isMember && club.data === null;
-  const listenAgain = useEffectEvent(club.retry);
-  useEffect(() => {
-    if (wasRefused) listenAgain();
-  }, [wasRefused]);
-
-  return club;
-}
+export const useClub = (clubId: string): Live<Club | null> => useLiveRecord('clubs', clubId, { persist: true });
 
 /** Null for anyone but its owner. */
 export function useOwnedClub(clubId: string): Live<Club | null> {

@@ -91,6 +91,7 @@ export function CourtGrid({
         </ChipStrip>
       )}
       <HourGrid
+        divided
         columns={courts.map(({ id, name }) => ({
           key: id,
           now: date === dateOf(now, zone) ? minuteOfDay(now, zone) : undefined,
