@@ -20,7 +20,8 @@ const TEXT = { kind: 'caption', maxFontSizeMultiplier: 1.2 } as const;
 export function BlockFace({ block, height, dense }: BlockFaceProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { title, flag, look, selected, colour = palette.muted } = block;
+  const { title, flag, look, selected } = block;
+  const colour = block.colour ?? palette.muted;
   const lines = Math.floor((height - space.s) / LINE_HEIGHT[dense ? 'dense' : 'roomy']);
   const spare = lines - (flag ? 2 : 1);
   const detail = spare > 0 && !look && (dense ? (block.shortDetail ?? block.detail) : block.detail);

@@ -75,7 +75,8 @@ export function HourGrid({ columns, blocks, divided, onPressEmpty, onSwipe }: Ho
           )}
           {inLanes(blocks).map((block) => (
             <PlacedBlock
-              key={block.id}
+              // Weekly classes recur in one place, so turning the page changes their words and draws nothing anew.
+              key={`${block.column} ${block.from} ${block.lane}`}
               block={block}
               columnCount={count}
               dense={columnWidth / block.lanes < ROOMY_WIDTH}

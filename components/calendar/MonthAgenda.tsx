@@ -36,12 +36,12 @@ export function MonthAgenda({ page, entries }: MonthProps): ReactNode {
     <Tap aria-label={spokenLabel} onPress={() => page.show({ date })} style={styles.day}>
       <DayNumber date={date} isToday={date === page.today} isChosen={date === page.date} />
       <View style={styles.dots}>
-        {own.slice(0, DOTS_A_DAY).map(({ id, look, flag, colour = palette.muted }) => (
+        {own.slice(0, DOTS_A_DAY).map(({ id, look, flag, colour }) => (
           <View
             key={id}
             style={[
               styles.dot,
-              look && flag ? [styles.hollow, { borderColor: palette[flag.tone] }] : { backgroundColor: colour },
+              look && flag ? [styles.hollow, { borderColor: palette[flag.tone] }] : { backgroundColor: colour ?? palette.muted },
             ]}
           />
         ))}
