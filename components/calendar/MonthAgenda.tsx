@@ -41,7 +41,9 @@ export function MonthAgenda({ page, entries }: MonthProps): ReactNode {
             key={id}
             style={[
               styles.dot,
-              look && flag ? [styles.hollow, { borderColor: palette[flag.tone] }] : { backgroundColor: colour ?? palette.muted },
+              look && flag
+                ? [styles.hollow, { borderColor: palette[flag.tone] }]
+                : { backgroundColor: colour ?? palette.muted },
             ]}
           />
         ))}
