@@ -159,6 +159,13 @@ test('a basket drill is made by keys and buttons, with undo, mirror, steps and a
   await expect(page.getByTestId('piece-B')).toHaveCount(0);
   await press(page, 'Feed ball');
   await press(page, 'Feed ball');
+  await press(page, 'Order');
+  await press(page, 'Increase Ball 1, path 1');
+  await press(page, 'Decrease Ball 2, path 1');
+  await press(page, 'Done');
+  await press(page, 'Add player');
+  await press(page, 'Orange team');
+  await expect(text(page, 'Rival B')).toBeVisible();
   await press(page, 'Add cone');
   await press(page, 'Move left');
   await press(page, 'Deselect');
@@ -182,13 +189,16 @@ test('a basket drill is made by keys and buttons, with undo, mirror, steps and a
   await press(page, 'Delete step 1');
   await press(page, 'Back');
   await press(page, 'Keep editing');
-await press(page, 'Save');
-await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible();
+  await press(page, 'Save');
+  await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible();
   await expect
     .poll(async () => (await stored()).steps)
     .toMatchObject([
       { caption: 'Rest', paths: [] },
-      { type: 'basket', paths: [1, 2].map((order) => ({ itemId: `ball${order}`, order, points: [at(3, 12.75)] })) },
+      {
+        type: 'basket',
+        paths: [2, 1].map((order, index) => ({ itemId: `ball${index + 1}`, order, points: [at(3, 12.75)] })),
+      },
     ]);
   expect((await stored()).steps[1].items.at(-1)).toEqual({ id: 'cone1', kind: 'cone', x: 5.5, y: 15 });
 });
