@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  useNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -21,6 +25,8 @@ import { TABS } from './routes/tabs';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+const currentTab = ({ routeNames, index }: NavigationState): string | undefined => routeNames[index];
+
 function Tabs(): ReactNode {
   const t = useT();
   const wide = useWide();
@@ -28,12 +34,12 @@ function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={({ navigation }) => ({
+      screenOptions={({ navigation, route }) => ({
         headerShown: false,
         freezeOnBlur: true,
-        sceneStyle: !navigation.isFocused() && styles.blurred,
+        sceneStyle: route.name !== currentTab(navigation.getState()) && styles.blurred,
       })}
-      tabBar={({ state }) => !wide && <TabMenu tabs={tabs} current={state.routeNames[state.index]} />}
+      tabBar={({ state }) => !wide && <TabMenu tabs={tabs} current={currentTab(state)} />}
     >
       {tabs.map(({ name, screen }) => (
         <Tab.Screen key={name} name={name} getComponent={screen} options={{ title: t(tabNames[name]) }} />
