@@ -50,8 +50,9 @@ export function useCalendarPage(usualView: CalendarView): CalendarPage {
     show: (changes) => tab.setParams(changes),
     turn: (direction) => tab.setParams({ date: turnedDate(view, date, direction, today) }),
     openClass: (sessionId) => {
-      tab.setParams({ sessionId: wide ? sessionId : undefined });
-      if (!wide) navigation.navigate('ClassDetail', { sessionId });
+      if (wide) return tab.setParams({ sessionId });
+      if (params.sessionId) tab.setParams({ sessionId: undefined });
+      navigation.navigate('ClassDetail', { sessionId });
     },
   };
 }
