@@ -1,8 +1,8 @@
 import { phrases } from './translate';
 
 export const playerWords = phrases({
-  due: { en: 'Due', es: 'Pendiente', pt: 'Pendente' },
-  dueCount: { en: '{{count}} due', es: '{{count}} por evaluar', pt: '{{count}} por avaliar' },
+  due: { en: 'Due', es: 'Evaluar', pt: 'Avaliar' },
+  dueCount: { en: '{{count}} due', es: '{{count}} pend.', pt: '{{count}} pend.' },
   dueFilter: { en: 'Due for evaluation', es: 'Por evaluar', pt: 'Por avaliar' },
   archivedFilter: { en: 'Archived', es: 'Archivados', pt: 'Arquivados' },
   search: { en: 'Search players', es: 'Buscar jugadores', pt: 'Procurar jogadores' },

@@ -14,7 +14,7 @@ export const IMPORT_LIMITS = {
   /** Importing creates levels until the coach has this many. */
   levels: 50,
   /** A longer list is saved in several calls, which is what shows its progress. */
-  playersACall: 250,
+  playersACall: 500,
 };
 
 export const IMPORT_FIELDS = [

@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { toggled } from '../../domain/lists';
 import { playerFinder } from '../../domain/players';
@@ -22,6 +21,7 @@ import { Row } from '../ui/Row';
 import { SearchBox } from '../ui/SearchBox';
 import { Line } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
+import { RosterList } from './RosterList';
 
 interface Filter {
   search: string;
@@ -42,7 +42,6 @@ export function PlayerList({ players, selectedId, onOpen }: PlayerListProps): Re
   const t = useT();
   const isDue = useIsDue();
   const levelOf = useLevelOf();
-  const list = useRef<FlashListRef<Player>>(null);
   const [filter, setFilter] = useState(EVERYONE);
   const find = useMemo(() => playerFinder(players), [players]);
   const shown = find(filter.search).filter(
@@ -51,20 +50,15 @@ export function PlayerList({ players, selectedId, onOpen }: PlayerListProps): Re
       (filter.levelIds.length === 0 || filter.levelIds.includes(player.levelId)) &&
       (!filter.due || isDue(player)),
   );
-
-  function narrow(changes: Partial<Filter>): void {
-    setFilter({ ...filter, ...changes });
-    list.current?.scrollToTop({ animated: false });
-  }
+  const narrow = (changes: Partial<Filter>): void => setFilter({ ...filter, ...changes });
 
   return (
     <>
       <SearchBox label={t(words.search)} value={filter.search} onChange={(search) => narrow({ search })} />
       <FilterChips players={players} filter={filter} onChange={narrow} />
-      <FlashList
-        ref={list}
+      <RosterList
         data={shown}
-        keyExtractor={({ id }) => id}
+        filterKey={JSON.stringify(filter)}
         renderItem={({ item }) => (
           <PlayerRow
             player={item}
@@ -81,8 +75,6 @@ export function PlayerList({ players, selectedId, onOpen }: PlayerListProps): Re
             )}
           </Blank>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={styles.rows}
       />

@@ -52,7 +52,7 @@ test("only a coach imports, onto their own roster and with none of the server's 
   await callAs(coach, 'importPlayers', { players: [{ ...row, id: 'chosen', coachId: rival.id, userId: player.id }] });
   expect(await rosterOf(coach)).toMatchObject([{ userId: null }]);
   expect(await rosterOf(rival)).toEqual([]);
-  await expect(callAs(coach, 'importPlayers', { players: Array(251).fill(row) })).rejects.toMatchObject({
+  await expect(callAs(coach, 'importPlayers', { players: Array(501).fill(row) })).rejects.toMatchObject({
     code: 'invalidInput',
   });
   for (const name of ['previewImport', 'importPlayers', 'exportPlayers'])
