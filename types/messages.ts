@@ -50,14 +50,14 @@ export interface Thread {
 }
 
 /** In the `readMarkers` subcollection of a thread. Its id is the reader's. */
-export interface ReadMarker {
+interface ReadMarker {
   id: string;
   /** The `sentAt` of the latest message that they have read of the other's. */
   upTo: Instant;
 }
 
 /** All of a user's unread counts in one record, so that the tab's badge costs one read. Its id is the user's. */
-export interface UnreadTally {
+interface UnreadTally {
   id: string;
   threads: Record<string, { count: number; latestAt: Instant }>;
 }

@@ -77,7 +77,7 @@ export interface NoticeDraft {
 }
 
 /** Once delivered, an entry is deleted; one with a given id stays for a while, emptied, to stop a repeat. */
-export interface OutboxEntry extends Partial<Purged> {
+interface OutboxEntry extends Partial<Purged> {
   id: string;
   draft: NoticeDraft | null;
   dueAt: Instant | null;
@@ -113,7 +113,7 @@ export interface Notice extends Purged {
   read: boolean;
 }
 
-export interface PushDevice {
+interface PushDevice {
   id: string;
   userId: string;
   token: string;
@@ -121,13 +121,13 @@ export interface PushDevice {
 }
 
 /** Its id is the hash of an address that asked for no more mail. */
-export interface StoppedAddress {
+interface StoppedAddress {
   id: string;
   stoppedAt: Instant;
 }
 
 /** Its id is the coach's. */
-export interface ReminderSettings {
+interface ReminderSettings {
   id: string;
   /** One of `REMINDER_HOURS`, or 0 for no reminders. */
   leadHours: number;

@@ -1,4 +1,4 @@
-import { devicesOf } from '../../domain/queries/notices';
+import { devicesOf, unreadNotices } from '../../domain/queries/notices';
 import { button, expect, openTab, press, test, text } from '../support/browser';
 import { inspect } from '../support/inspect';
 import { noticesOf } from '../support/notices';
@@ -19,7 +19,10 @@ test('a player sees cancellations by push, inbox or the class itself, and the co
     ),
   );
   const cancel = ({ id }) => callAs(coach, 'cancelClass', { sessionId: id, scope: 'one', reason: 'Rain' });
-  const untilSeen = ({ id }) => expect.poll(() => db.get('sessions', id)).toMatchObject({ cancelSeenBy: [player.id] });
+  async function untilSeen({ id }) {
+    await expect.poll(() => db.get('sessions', id)).toMatchObject({ cancelSeenBy: [player.id] });
+    await expect.poll(() => db.find(unreadNotices(account.id))).toEqual([]);
+  }
   const [carla, ana] = await Promise.all([open(coach, `/classes/${byPush.id}`), open(account)]);
   const banner = ana.getByRole('status', { name: 'Notification' });
   const unaware = carla.getByRole('group', { name: /Not seen yet/ });
@@ -28,9 +31,9 @@ test('a player sees cancellations by push, inbox or the class itself, and the co
 
   await cancel(byPush);
   await expect(unaware).toContainText(/Ana García.*Has not opened the notice.*Bruno Sá.*tell them yourself/);
-  await banner.waitFor();
   await banner.getByText('Carla Ruiz canceled Lobs').click();
   await expect(ana).toHaveURL(new RegExp(byPush.id));
+  await untilSeen(byPush);
   await expect(unaware).not.toContainText('Ana García');
   await inspect(carla, 'cancellation-seen');
 
