@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { without } from '../../domain/lists';
+import { dialable } from '../../domain/players';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useParticipants } from '../../hooks/useRoster';
@@ -19,7 +20,8 @@ import { Row } from '../ui/Row';
 function UnawareRow({ player: { name, userId, email, notifyEmail, phone } }: { player: Player }): ReactNode {
   const t = useT();
   const withNoAccount = email && notifyEmail ? words.emailOnly : words.untold;
-  const call = (): Promise<unknown> => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`);
+  const { copy } = useShare();
+  const call = (): Promise<unknown> => Linking.openURL(`tel:${dialable(phone)}`).catch(() => copy(phone));
   return (
     <Row
       title={name}

@@ -114,7 +114,12 @@ test('a notification tapped before sign-in opens an old message once, and the th
   expect(await numbersPassed(-500, 1)).toEqual(everyNumber);
   await press(page, 'Go to the latest message');
   await expect(bubble(page, 'Message 101.')).toBeInViewport();
-  await expect(page.getByRole('log').getByText(/^(Today|Yesterday)$/).first()).toBeVisible();
+  await expect(
+    page
+      .getByRole('log')
+      .getByText(/^(Today|Yesterday)$/)
+      .first(),
+  ).toBeVisible();
 
   await page.goto(messagePath(thread.id, 'm40'));
   await expect(bubble(page, 'Message 40.')).toBeInViewport({ ratio: 0.95 });

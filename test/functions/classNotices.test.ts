@@ -8,9 +8,9 @@ import { sendReminders } from '../../functions/src/notices/reminders';
 import { callHere, contextHere } from '../support/inProcess';
 import { noticesOf } from '../support/notices';
 import { mailTo } from '../support/server';
-import { addCoach, addSession, addStudent, db, madrid, patch, put, setClock } from '../support/world';
+import { addCoach, addSession, addStudent, db, freshId, madrid, patch, put, setClock } from '../support/world';
 
-const PLACE = { clubId: 'club', clubName: 'Club Norte', courtId: null, courtName: 'Court 2' };
+const PLACE = { clubId: freshId('club'), clubName: 'Club Norte', courtId: null, courtName: 'Court 2' };
 
 let coach, account, player;
 beforeEach(async () => {
