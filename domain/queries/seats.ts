@@ -42,3 +42,9 @@ export const invitationsSince = (coachId: string, since: Instant) =>
 
 export const searchesDue = (now: Instant, limit: number) =>
   select('seatSearches', { where: [['dueAt', '<=', now]], orderBy: ['dueAt', 'asc'], limit });
+
+/** Few addresses are stopped, and a query is billed for those it finds, where each missing document would be a read. */
+export const stoppedAmong = (addressIds: string[]): RecordQuery<'stoppedAddresses'> => ({
+  collection: 'stoppedAddresses',
+  where: [['__name__', 'in', addressIds]],
+});

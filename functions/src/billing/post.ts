@@ -7,7 +7,7 @@ import type { Instant } from '../../../types/basics';
 import type { LedgerEntry } from '../../../types/billing';
 import type { Tx } from '../core/context';
 
-export interface Posting {
+interface Posting {
   put?: LedgerEntry[];
   /** Stored lines that go, or that a line of `put` replaces. */
   drop?: LedgerEntry[];

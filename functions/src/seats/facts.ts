@@ -1,10 +1,11 @@
 import { makeUpsLeft } from '../../../domain/billing/standing';
-import { byId, unique } from '../../../domain/lists';
+import { byId, chunked, unique } from '../../../domain/lists';
 import { balancesOf } from '../../../domain/queries/billing';
 import { levelsOf, playersOf } from '../../../domain/queries/roster';
-import { invitationsSince, seatRecordsIn } from '../../../domain/queries/seats';
+import { invitationsSince, seatRecordsIn, stoppedAmong } from '../../../domain/queries/seats';
 import type { SeatFacts } from '../../../domain/seats/plan';
 import { isReachable } from '../../../domain/seats/rules';
+import { IN_LIMIT } from '../../../domain/select';
 import { DAY, type Instant } from '../../../types/basics';
 import type { Session } from '../../../types/classes';
 import type { Player } from '../../../types/roster';
@@ -23,10 +24,12 @@ const accountIdsOf = (players: Player[]): string[] => players.flatMap(({ userId 
 /** Those whose account is not active, or who have no account and have stopped their mail. */
 async function unreachableAmong(db: Reader, players: Player[]): Promise<Set<string>> {
   const mailed = players.filter((player) => !player.userId && isReachable(player));
-  const [accounts, stopped] = await Promise.all([
+  const addressIds = unique(mailed.map(({ email }) => addressId(email)));
+  const [accounts, ...pages] = await Promise.all([
     db.getAll('users', accountIdsOf(players)),
-    db.getAll('stoppedAddresses', unique(mailed.map(({ email }) => addressId(email)))).then(byId),
+    ...chunked(addressIds, IN_LIMIT).map((ids) => db.find(stoppedAmong(ids))),
   ]);
+  const stopped = byId(pages.flat());
   return new Set([
     ...accounts.flatMap(({ status, playerIds }) => (status === 'active' ? [] : playerIds)),
     ...mailed.filter(({ email }) => stopped.has(addressId(email))).map(({ id }) => id),
