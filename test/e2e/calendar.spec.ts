@@ -79,12 +79,12 @@ test('acceptance 03 a player sees one canceled session marked, and the others un
 
   const row = home.getByRole('button', { name: /^Mon 8 Feb, 18:00/ });
   await expect(row).toContainText('Canceled');
-  await expect(text(home, 'Mon 8 Feb, 18:00')).toHaveCSS('text-decoration-line', 'line-through');
+  await expect(text(home, /^Mon 8 Feb, 18:00$/)).toHaveCSS('text-decoration-line', 'line-through');
   await openTab(home, 'Calendar');
   await expect(blocks(home, 'Net play')).toHaveCount(4);
   await expect(blocks(home, 'Net play', '.*Canceled')).toHaveCount(1);
   await blocks(home, 'Net play', 'Mon 8 Feb').click();
-  await expect(text(home, 'Tournament')).toBeVisible();
+  await expect(text(home, /^Tournament$/)).toBeVisible();
   const others = (sessions) => sessions.filter(({ seriesDate }) => seriesDate !== '2027-02-08');
   expect(others(await storedClasses(coach))).toEqual(others(before));
 
@@ -92,12 +92,12 @@ test('acceptance 03 a player sees one canceled session marked, and the others un
   await expect(blocks(page, 'Net play')).toContainText('Canceled');
   await blocks(page, 'Net play').click();
   await press(page, 'Restore class');
-  await expect(text(home, 'Tournament')).toBeHidden();
+  await expect(text(home, /^Tournament$/)).toBeHidden();
 
   await press(page, 'Cancel class');
   await choose(page, 'All future');
   await press(page, 'Cancel classes');
-  await press(home, 'Back');
+  await home.goBack();
   await expect(blocks(home, 'Net play', '.*Canceled')).toHaveCount(3);
 });
 
