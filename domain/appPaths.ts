@@ -5,8 +5,9 @@ export const SIGNED_OUT_PATHS = {
   ForgotUsername: 'forgot-username',
 };
 
-export const isSignedOutPath = (path: string): boolean =>
-  Object.values(SIGNED_OUT_PATHS).includes(path.replace(/^\/|\?.*/g, ''));
+/** Whether a path asks for more than the usual first screen. */
+export const leadsSomewhere = (path: string): boolean =>
+  !['', ...Object.values(SIGNED_OUT_PATHS)].includes(path.replace(/^\/|\?.*/g, ''));
 
 /** The path and query of a web address, a `canasto://` link, or Expo Go's `exp://host/--/` form of one. */
 export const appPathOf = (url: string): string => `/${url.replace(/^(canasto:\/+|\w+:\/\/[^/]*\/?(--\/)?)/i, '')}`;

@@ -116,6 +116,6 @@ export const menuGroups = phrases({
   coaching: { en: 'Coaching', es: 'Enseñanza', pt: 'Treino' },
   schedule: { en: 'Schedule', es: 'Agenda', pt: 'Agenda' },
   academy: { en: 'Academy', es: 'Academia', pt: 'Academia' },
-  data: { en: 'Your data', es: 'Tus datos', pt: 'Os teus dados' },
   account: { en: 'Account', es: 'Cuenta', pt: 'Conta' },
+  data: { en: 'Your data', es: 'Tus datos', pt: 'Os teus dados' },
 });

@@ -1,7 +1,7 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand';
-import { appPathOf, isSignedOutPath } from '../domain/appPaths';
+import { appPathOf, leadsSomewhere } from '../domain/appPaths';
 import { rememberedUserId } from './session';
 import { deviceKey, readStored, removeStored, tryWriteStored } from './storage';
 
@@ -11,7 +11,7 @@ export const heldLinkStore = createStore<{ path?: string }>(() => ({}));
 
 /** Opens an app path as soon as an active account's screens are ready, also after a restart. */
 export function openPath(path: string): void {
-  if (path === '/' || isSignedOutPath(path)) return;
+  if (!leadsSomewhere(path)) return;
   void tryWriteStored(KEY, path);
   heldLinkStore.setState({ path });
 }
@@ -23,9 +23,11 @@ export function releaseHeldLink(): void {
 
 async function holdLaunchLink(): Promise<void> {
   const [url, stored, userId] = await Promise.all([getInitialURL(), readStored<string>(KEY), rememberedUserId()]);
-  if (stored && !heldLinkStore.getState().path) openPath(stored);
+  const launchPath = appPathOf(url ?? '');
+  if (!leadsSomewhere(launchPath)) return openPath(heldLinkStore.getState().path ?? stored ?? '/');
   // In a signed-in browser the navigator reads the address bar itself.
-  if (url && !(Platform.OS === 'web' && userId)) openPath(appPathOf(url));
+  if (Platform.OS === 'web' && userId) await removeStored(KEY);
+  else openPath(launchPath);
 }
 
 export function watchIncomingLinks(): () => void {

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 import { LANGUAGES, type Language } from '../types/basics';
 import { deviceKey, readStored, tryWriteStored } from './storage';
@@ -19,6 +20,14 @@ export const preferencesStore = createStore<Preferences>(() => ({
       .find(isSpoken) ?? 'en',
   appearance: 'dark',
 }));
+
+/** A screen reader picks its voice by the page's language. */
+function tellBrowser({ language }: Preferences): void {
+  if (Platform.OS === 'web') document.documentElement.lang = language;
+}
+
+preferencesStore.subscribe(tellBrowser);
+tellBrowser(preferencesStore.getState());
 
 export async function loadPreferences(): Promise<void> {
   const stored = await readStored<Preferences>(KEY);

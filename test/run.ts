@@ -64,7 +64,11 @@ runCommand(async () => {
     throw new SetupProblem(`Name one of these suites, or none: ${Object.keys(SUITES).join(', ')}.`);
 
   const failed = [];
-  for (const name of only ? [only] : Object.keys(SUITES)) if (!(await SUITES[name](args))) failed.push(name);
+  for (const name of only ? [only] : Object.keys(SUITES)) {
+    console.time(`Suite ${name}`);
+    if (!(await SUITES[name](args))) failed.push(name);
+    console.timeEnd(`Suite ${name}`);
+  }
   console.log(failed.length > 0 ? `\nFailed suites: ${failed.join(', ')}` : '\nEvery suite passed.');
   return failed.length > 0 ? 1 : 0;
 });

@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import type { Addresses } from '../../components/shell/NavigationRoot';
-import { isSignedOutPath } from '../../domain/appPaths';
+import { leadsSomewhere } from '../../domain/appPaths';
 import type { Role } from '../../types/basics';
 import { routesFor } from '.';
 import { TABS } from './tabs';
@@ -14,6 +14,10 @@ export const linkingFor = (role: Role): Addresses => ({
       ...Object.fromEntries(routesFor(role).map(([name, { path }]) => [name, path])),
     },
   },
-  getStateFromPath: (path, config) =>
-    path === '/' || isSignedOutPath(path) ? undefined : getStateFromPath(path, config),
+  getStateFromPath(path, config) {
+    const state = leadsSomewhere(path) ? getStateFromPath(path, config) : undefined;
+    const tab = TABS[role].find(({ holds }) => holds && path.startsWith(holds));
+    const [, ...above] = state?.routes ?? [];
+    return tab && above.length > 0 ? { routes: [{ name: 'Tabs', params: { screen: tab.name } }, ...above] } : state;
+  },
 });

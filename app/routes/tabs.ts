@@ -21,18 +21,21 @@ export type TabParams = {
   More: undefined;
 };
 
-type TabRoute = TabEntry & Pick<Route, 'screen'>;
+interface TabRoute extends TabEntry, Pick<Route, 'screen'> {
+  /** Addresses that start so open above this tab. */
+  holds?: string;
+}
 
 const SHARED: TabRoute[] = [
-  { name: 'Messages', icon: 'chatbubbles', screen: () => MessagesScreen },
+  { name: 'Messages', icon: 'chatbubbles', holds: '/messages/', screen: () => MessagesScreen },
   { name: 'More', icon: 'menu', screen: () => MoreScreen },
 ];
 
 export const TABS: Record<Role, TabRoute[]> = {
   coach: [
     { name: 'Calendar', icon: 'calendar', screen: () => CoachCalendarScreen },
-    { name: 'Players', icon: 'people', screen: () => PlayersScreen },
-    { name: 'Library', icon: 'albums', screen: () => LibraryScreen },
+    { name: 'Players', icon: 'people', holds: '/players/', screen: () => PlayersScreen },
+    { name: 'Library', icon: 'albums', holds: '/exercises/', screen: () => LibraryScreen },
     ...SHARED,
   ],
   player: [

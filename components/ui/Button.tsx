@@ -52,7 +52,9 @@ export function Button({
       onPressOut={() => springTo(scale, 1)}
       style={[styles.target, grow && styles.grow]}
     >
-      <Animated.View style={[styles.face, styles[kind], small && styles.small, { transform: [{ scale }] }]}>
+      <Animated.View
+        style={[styles.face, styles[kind], small && styles.small, grow && styles.tight, { transform: [{ scale }] }]}
+      >
         {busy ? (
           <ActivityIndicator aria-hidden color={palette[tone]} />
         ) : (
@@ -80,6 +82,7 @@ const useStyles = themed((palette) => ({
     borderRadius: corner.l,
   },
   small: { minHeight: size.target, paddingHorizontal: 14 },
+  tight: { paddingHorizontal: space.s },
   lime: { backgroundColor: palette.lime },
   plain: { backgroundColor: palette.inset },
   danger: { backgroundColor: palette.inset },

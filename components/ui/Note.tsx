@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Failure } from '../../hooks/useAction';
-import { usePalette } from '../../hooks/usePalette';
 import { useT } from '../../hooks/useT';
 import { common } from '../../i18n/common';
-import { corner, space, tint } from '../../theme/tokens';
+import { corner, palettes, space, tint } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Line } from './Stack';
@@ -26,8 +25,8 @@ interface NoteProps {
 
 /** A tinted line that tells of a state: a hint, a warning, an error. */
 export function Note({ text, tone = 'muted', icon, action }: NoteProps): ReactNode {
-  const palette = usePalette();
-  const backgroundColor = tint(palette[tone], palette.isDark ? 0.14 : 0.09);
+  // Daylight's own tones are too dark to make a clean tint.
+  const backgroundColor = tint(palettes.dark[tone], 0.14);
   return (
     <Line role={tone === 'danger' ? 'alert' : 'status'} style={[styles.note, { backgroundColor }]}>
       <Icon name={icon ?? ICONS[tone]} size={18} tone={tone} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -8,8 +8,16 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** Anything that can be tapped. It shows that it was, and passes no event on. */
 export function Tap({ style, onPress, role = 'button', ...pressable }: TapProps): ReactNode {
+  // In a browser, Space presses only what has the role of a button.
+  function pressOnSpace(event: { nativeEvent: { key: string }; preventDefault(): void }): void {
+    if (event.nativeEvent.key !== ' ' || pressable.disabled) return;
+    event.preventDefault();
+    onPress?.();
+  }
+
   return (
     <Pressable
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...pressable}
       role={role}
       onPress={() => onPress?.()}

@@ -1,4 +1,11 @@
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
+import { routesFor } from '../../app/routes';
+import { linkingFor } from '../../app/routes/linking';
+import { TABS } from '../../app/routes/tabs';
+import { LOGINS } from '../../dev/sample/people';
+import { without } from '../../domain/lists';
+import { ROLES } from '../../types/basics';
 import { tours } from '../support/tour';
 import { mountApp } from './mountApp';
 
@@ -11,4 +18,18 @@ describe.each(tours)('%s', (_, stops) => {
       expect(record).not.toHaveBeenCalled();
     });
   }
+});
+
+test('every screen has a stop', () => {
+  const stops = tours.flatMap(([, own]) => own);
+  const visited = LOGINS.flatMap(({ username, role }) =>
+    stops
+      .filter(({ as }) => as === username)
+      .map(({ path }) => findFocusedRoute(getStateFromPath(path, linkingFor(role).config)).name),
+  );
+  const screens = ROLES.flatMap((role) => [
+    ...routesFor(role).map(([name]) => name),
+    ...TABS[role].map(({ name }) => name),
+  ]);
+  expect(without(screens, visited)).toEqual([]);
 });
