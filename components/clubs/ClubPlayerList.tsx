@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { fold, searchFor } from '../../domain/text';
 import { useRemoveMember } from '../../hooks/useClubs';
@@ -6,6 +5,7 @@ import { useT } from '../../hooks/useT';
 import { memberWords as words } from '../../i18n/clubs';
 import type { ClubMember } from '../../types/clubs';
 import { Blank } from '../ui/Blank';
+import { LongList } from '../ui/LongList';
 import { IconButton } from '../ui/IconButton';
 import { Portrait } from '../ui/Portrait';
 import { Row } from '../ui/Row';
@@ -37,12 +37,10 @@ export function ClubPlayerList({ clubId, players }: { clubId: string; players: C
   return (
     <>
       <SearchBox label={t(words.search)} value={search} onChange={setSearch} />
-      <FlashList
+      <LongList
         data={players.filter(({ name, username }) => matches(fold(`${name} @${username}`)))}
         keyExtractor={({ id }) => id}
         renderItem={renderPlayer}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<Blank icon="search-outline" title={t(words.noMatch)} />}
       />
     </>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { EVERY_EXERCISE, exercisesMatching } from '../../domain/exercises';
 import { useLevels } from '../../hooks/useRoster';
@@ -6,6 +5,7 @@ import { useT } from '../../hooks/useT';
 import { libraryWords } from '../../i18n/library';
 import type { Exercise } from '../../types/library';
 import { Blank } from '../ui/Blank';
+import { LongList } from '../ui/LongList';
 import { Button } from '../ui/Button';
 import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseRow } from './ExerciseRow';
@@ -28,11 +28,9 @@ export function ExerciseList({ exercises, openId, onOpen }: ExerciseListProps): 
     <>
       <ExerciseFilters value={search} onChange={setAsked} levels={levels} />
       {matching.length > 0 ? (
-        <FlashList
+        <LongList
           data={matching}
           keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <ExerciseRow
               exercise={item}

@@ -16,12 +16,12 @@ import { Dot } from '../ui/Badge';
 import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Chip, ChipStrip } from '../ui/Chip';
+import { LongList } from '../ui/LongList';
 import { Portrait } from '../ui/Portrait';
 import { Row } from '../ui/Row';
 import { SearchBox } from '../ui/SearchBox';
 import { Line } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
-import { RosterList } from './RosterList';
 
 interface Filter {
   search: string;
@@ -56,7 +56,8 @@ export function PlayerList({ players, selectedId, onOpen }: PlayerListProps): Re
     <>
       <SearchBox label={t(words.search)} value={filter.search} onChange={(search) => narrow({ search })} />
       <FilterChips players={players} filter={filter} onChange={narrow} />
-      <RosterList
+      <LongList
+        keyExtractor={({ id }) => id}
         data={shown}
         filterKey={JSON.stringify(filter)}
         renderItem={({ item }) => (
