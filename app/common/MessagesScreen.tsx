@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Conversation } from '../../components/messages/Conversation';
 import { ThreadRow } from '../../components/messages/ThreadRow';
@@ -8,6 +7,7 @@ import { Blank } from '../../components/ui/Blank';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Loaded } from '../../components/ui/Loaded';
+import { LongList } from '../../components/ui/LongList';
 import { SplitView } from '../../components/ui/SplitView';
 import { useMe } from '../../context/account';
 import { useNow } from '../../hooks/useNow';
@@ -82,12 +82,11 @@ export function MessagesScreen(): ReactNode {
         <Loaded live={threads}>
           {(all) =>
             all.length > 0 || threads.showMore ? (
-              <FlashList
+              <LongList
                 data={all}
                 keyExtractor={({ id }) => id}
                 renderItem={renderThread}
                 onEndReached={threads.showMore}
-                maintainVisibleContentPosition={{ disabled: true }}
               />
             ) : (
               nothingYet

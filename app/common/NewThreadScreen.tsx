@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { UsernameSearch } from '../../components/messages/UsernameSearch';
 import { Loaded } from '../../components/ui/Loaded';
+import { LongList } from '../../components/ui/LongList';
 import { Portrait } from '../../components/ui/Portrait';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -68,15 +68,7 @@ export function NewThreadScreen(): ReactNode {
         </Txt>
       )}
       <Loaded live={contacts}>
-        {() => (
-          <FlashList
-            data={shown}
-            keyExtractor={({ userId }) => userId}
-            renderItem={renderContact}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
-        )}
+        {() => <LongList data={shown} keyExtractor={({ userId }) => userId} renderItem={renderContact} />}
       </Loaded>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { LOOPBACK } from '../../dev/addresses';
+import { closerOf } from '../../dev/stack/channels';
 import { DESKTOP, signIn } from '../../dev/stack/web';
 import { setClock } from './world';
 
@@ -22,10 +23,10 @@ export const test = base.extend({
    */
   open: async ({ browser }, provide) => {
     const faults = [];
-    const contexts = [];
+    const closers = [];
     await provide(async (account, path = '/', options = {}) => {
       const context = await browser.newContext(options);
-      contexts.push(context);
+      closers.push(closerOf(context));
       context.on('weberror', (error) => faults.push(error.error().stack));
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !EXPECTED_NOISE.test(message.text()))
@@ -45,7 +46,7 @@ export const test = base.extend({
       }
       return page;
     });
-    await Promise.all([setClock(), ...contexts.map((context) => context.close())]);
+    await Promise.all([setClock(), ...closers.map((close) => close())]);
     expect(faults).toEqual([]);
   },
 });
