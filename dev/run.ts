@@ -30,6 +30,8 @@ async function startApp(ports: Ports, lanHost?: string): Promise<void> {
     ['start', 'dev', '--port', `${ports.app}`, ...(lanHost ? [] : ['--localhost'])],
     {
       ...EXPO_ENV,
+      // Metro cannot serve a lazy import that lies outside its project, and the whole app lies outside `dev`.
+      EXPO_NO_METRO_LAZY: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost ?? LOOPBACK,
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },
