@@ -48,10 +48,12 @@ test.each(table.filter(([, { schema }]) => Object.keys(schema.fields).length > 0
   async (name, { access, schema }) => {
     const fields = Object.entries(schema.describe().fields);
     const takes = (path, value) =>
-      schema.validateAt(path, { [path]: value }).then(
-        () => true,
-        () => false,
-      );
+      Promise.resolve()
+        .then(() => schema.validateAt(path, { [path]: value }))
+        .then(
+          () => true,
+          () => false,
+        );
     for (const [path, { type }] of fields) {
       for (const value of WRONG[type] ?? []) expect([path, await takes(path, value)]).toEqual([path, false]);
     }

@@ -1,5 +1,4 @@
 import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
-import { ValidationError } from 'yup';
 import { refusals } from '../../../i18n/problems';
 import type { Account } from '../../../types/accounts';
 import { DAY, type Instant } from '../../../types/basics';
@@ -64,6 +63,15 @@ function onceOnly(context: Context, userId: string, callKey: string): Transact {
   };
 }
 
+async function cleanInput({ schema }: Contract, data: unknown): Promise<unknown> {
+  try {
+    return await schema.validate(data ?? {}, { stripUnknown: true });
+  } catch (error) {
+    // Trimming what is not text fails with a TypeError, which names no field.
+    throw refusal(refusals, 'invalidInput', { path: (error as { path?: string }).path ?? 'input' });
+  }
+}
+
 /** Checks sign-in, status, role and input, runs the handler, and turns a refusal into an answer the app can word. */
 export async function answerCall(
   name: string,
@@ -74,15 +82,12 @@ export async function answerCall(
 ): Promise<unknown> {
   try {
     const call = await admit(contract.access, request, context);
-    const input: unknown = await contract.schema.validate(request.data ?? {}, { stripUnknown: true });
+    const input: unknown = await cleanInput(contract, request.data);
     const callId = request.data?.callId;
     if (request.auth && typeof callId === 'string')
       call.transact = onceOnly(context, request.auth.uid, `${name}/${callId}`);
     return await handler(input, call);
-  } catch (thrown) {
-    const error = ValidationError.isError(thrown)
-      ? refusal(refusals, 'invalidInput', { path: thrown.path ?? '' })
-      : thrown;
+  } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { code, phrase, values } = error;
     throw new HttpsError(STATUS_OF[code] ?? 'failed-precondition', code, { code, phrase, values });
