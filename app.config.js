@@ -1,6 +1,25 @@
 const BLACK = '#080808';
 const webHost = process.env.EXPO_PUBLIC_WEB_ORIGIN && new URL(process.env.EXPO_PUBLIC_WEB_ORIGIN).host;
 
+const permissionTexts = (camera, photos) => ({
+  ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos },
+});
+
+const locales = {
+  en: permissionTexts(
+    'Canasto uses the camera to scan QR codes.',
+    'Canasto uses the photo that you pick for your profile.',
+  ),
+  es: permissionTexts(
+    'Canasto usa la cámara para escanear códigos QR.',
+    'Canasto usa la foto que elijas para tu perfil.',
+  ),
+  pt: permissionTexts(
+    'O Canasto usa a câmara para ler códigos QR.',
+    'O Canasto usa a foto que escolheres para o teu perfil.',
+  ),
+};
+
 module.exports = {
   name: 'Canasto',
   slug: 'canasto',
@@ -11,6 +30,7 @@ module.exports = {
   backgroundColor: BLACK,
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
+  locales,
   ios: {
     bundleIdentifier: 'app.canasto',
     supportsTablet: true,
@@ -21,6 +41,14 @@ module.exports = {
     package: 'app.canasto',
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLACK },
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // A backup would carry the login and the roster to another phone.
+    allowBackup: false,
+    // Expo's template asks for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: webHost
       ? [
           {
@@ -37,21 +65,22 @@ module.exports = {
     '@react-native-community/datetimepicker',
     '@react-native-firebase/app',
     '@react-native-firebase/crashlytics',
-    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    // Firebase comes as Swift packages, and `pod install` refuses those with static frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     [
       'expo-camera',
       {
-        cameraPermission: 'Canasto uses the camera to scan QR codes.',
+        cameraPermission: locales.en.ios.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
     [
       'expo-image-picker',
-      { photosPermission: 'Canasto uses the photo that you pick for your profile.', microphonePermission: false },
+      { photosPermission: locales.en.ios.NSPhotoLibraryUsageDescription, microphonePermission: false },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'pt'] }],
-    ['expo-notifications', { color: '#D4FF44' }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#D4FF44' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLACK }],
   ],
   experiments: { reactCompiler: true },
