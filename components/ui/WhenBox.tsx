@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { moment } from '../../domain/time';
 import { currentTime } from '../../hooks/device';
 import type { Binding } from '../../hooks/useForm';
@@ -28,6 +28,8 @@ export interface WhenBoxProps extends Labels, Binding<string> {
 }
 
 const PATTERNS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+/** Android's picker stops at 1970 if it is given only a latest date. */
+const EARLIEST = '1900-01-01';
 
 const localDay = (date?: PlainDate): Date | undefined => (date ? moment(date).toDate() : undefined);
 
@@ -38,7 +40,7 @@ export function WhenBox({ mode, value, onChange, min, max, clearable, yearFirst,
   const styles = useInputStyles();
   const { isDark } = usePalette();
   const [spinning, setSpinning] = useState<Date>();
-  const limits = { minimumDate: localDay(min), maximumDate: localDay(max) };
+  const limits = mode === 'date' && { minimumDate: localDay(min || EARLIEST), maximumDate: localDay(max) };
   const shown = value && (mode === 'date' ? format.show(value, 'D MMM YYYY') : format.wallTime(value));
 
   function pick(date: Date): void {
@@ -48,7 +50,11 @@ export function WhenBox({ mode, value, onChange, min, max, clearable, yearFirst,
 
   function open(): void {
     Keyboard.dismiss();
-    const current = value ? moment(value, PATTERNS[mode]).toDate() : new Date(currentTime());
+    let start = value || moment(currentTime()).format(PATTERNS[mode]);
+    // An iPhone's wheel moves itself inside the limits without reporting it.
+    if (min && start < min) start = min;
+    if (max && start > max) start = max;
+    const current = moment(start, PATTERNS[mode]).toDate();
     if (Platform.OS === 'ios') return setSpinning(current);
     DateTimePickerAndroid.open({
       ...limits,
@@ -84,6 +90,7 @@ export function WhenBox({ mode, value, onChange, min, max, clearable, yearFirst,
             {...limits}
             mode={mode}
             display="spinner"
+            style={wheel.centred}
             themeVariant={isDark ? 'dark' : 'light'}
             value={spinning}
             onValueChange={(_, date) => setSpinning(date)}
@@ -93,3 +100,5 @@ export function WhenBox({ mode, value, onChange, min, max, clearable, yearFirst,
     </Labelled>
   );
 }
+
+const wheel = StyleSheet.create({ centred: { alignSelf: 'center' } });
