@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { refusals } from '../i18n/problems';
 import { refusal } from '../types/contract';
@@ -27,7 +28,12 @@ export function requireConnection(): void {
 export function watchNetwork(): () => void {
   const record = ({ isConnected }: NetworkState): void =>
     connectionStore.setState({ hasNetwork: isConnected !== false });
-  void getNetworkStateAsync().then(record);
-  const subscription = addNetworkStateListener(record);
-  return () => subscription.remove();
+  const check = (): void => void getNetworkStateAsync().then(record);
+  check();
+  const subscriptions = [
+    addNetworkStateListener(record),
+    // Android withholds the network from a sleeping app, and does not say when it gives it back.
+    AppState.addEventListener('change', (state) => state === 'active' && check()),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
 }

@@ -1,4 +1,5 @@
 import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { AppState } from 'react-native';
 import { database } from '../firebase/database';
 import { recordPath } from '../types/records';
 import { connectionStore } from './connection';
@@ -26,10 +27,15 @@ export function watchServer(userId: string): () => void {
     settle,
   );
   // Left alone, Firestore waits up to a minute between tries.
+  const reconnect = (): void => void disableNetwork(database()).then(() => enableNetwork(database()));
   const stopNudging = connectionStore.subscribe(({ hasNetwork }, before) => {
-    if (hasNetwork && !before.hasNetwork) void disableNetwork(database()).then(() => enableNetwork(database()));
+    if (hasNetwork && !before.hasNetwork) reconnect();
+  });
+  const waking = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && connectionStore.getState().serverSilent) reconnect();
   });
   return () => {
+    waking.remove();
     stopNudging();
     stop();
     settle();
