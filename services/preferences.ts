@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { createStore } from 'zustand';
 import { LANGUAGES, type Language } from '../types/basics';
 import { deviceKey, readStored, tryWriteStored } from './storage';
@@ -21,13 +21,16 @@ export const preferencesStore = createStore<Preferences>(() => ({
   appearance: 'dark',
 }));
 
-/** A screen reader picks its voice by the page's language. */
-function tellBrowser({ language }: Preferences): void {
+const SCHEMES = { dark: 'dark', daylight: 'light', system: 'unspecified' } as const;
+
+/** A screen reader picks its voice by a page's language, and a phone colours its pickers and bars by the scheme. */
+function tellPlatform({ language, appearance }: Preferences): void {
   if (Platform.OS === 'web') document.documentElement.lang = language;
+  else Appearance.setColorScheme(SCHEMES[appearance]);
 }
 
-preferencesStore.subscribe(tellBrowser);
-tellBrowser(preferencesStore.getState());
+preferencesStore.subscribe(tellPlatform);
+tellPlatform(preferencesStore.getState());
 
 export async function loadPreferences(): Promise<void> {
   const stored = await readStored<Preferences>(KEY);

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Failure } from '../../hooks/useAction';
 import { useT } from '../../hooks/useT';
 import { common } from '../../i18n/common';
@@ -25,6 +25,10 @@ interface NoteProps {
 
 /** A tinted line that tells of a state: a hint, a warning, an error. */
 export function Note({ text, tone = 'muted', icon, action }: NoteProps): ReactNode {
+  // Only a browser reads an alert out by its role.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(text);
+  }, [tone, text]);
   // Daylight's own tones are too dark to make a clean tint.
   const backgroundColor = tint(palettes.dark[tone], 0.14);
   return (
