@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { nextModalTurn, noteModalClosing } from '../services/modalTurns';
 
 export interface ToastMessage {
   text: string;
@@ -32,7 +33,9 @@ export const ask = <T>(question: Question<T>): Promise<T | undefined> =>
   new Promise((resolve) => {
     const answer = (value: unknown): void => {
       feedbackStore.setState({ question: undefined });
-      resolve(value as T | undefined);
+      // The answer may close the sheet underneath.
+      noteModalClosing();
+      void nextModalTurn().then(() => resolve(value as T | undefined));
     };
     feedbackStore.getState().question?.answer(undefined);
     feedbackStore.setState({ question: { ...question, answer } });

@@ -39,28 +39,34 @@ export function Page({
     paddingLeft: insets.left + margin,
     paddingRight: insets.right + margin,
   };
-  const Frame = fixed ? KeyboardLift : View;
-  return (
-    <Frame style={styles.page}>
-      <View style={[styles.page, padding]}>
-        <View style={measure}>
-          {header ? <Line style={styles.header}>{header}</Line> : null}
-          {!inPane && <ConnectionNote />}
-        </View>
-        {fixed ? (
-          <View style={[measure, styles.fixed]}>{children}</View>
-        ) : (
-          <KeyboardScroll tabIndex={0} contentContainerStyle={[measure, styles.scrolling]}>
-            {children}
-          </KeyboardScroll>
-        )}
-        {footer ? (
-          <Column gap="s" style={[measure, styles.footer]}>
-            {footer}
-          </Column>
-        ) : null}
+  const foot = footer ? (
+    <Column gap="s" style={[measure, styles.footer]}>
+      {footer}
+    </Column>
+  ) : null;
+  const page = (
+    <View style={[styles.page, padding]}>
+      <View style={measure}>
+        {header ? <Line style={styles.header}>{header}</Line> : null}
+        {!inPane && <ConnectionNote />}
       </View>
-    </Frame>
+      {fixed ? (
+        <>
+          <View style={[measure, styles.fixed]}>{children}</View>
+          {foot}
+        </>
+      ) : (
+        <KeyboardScroll tabIndex={0} contentContainerStyle={[measure, styles.scrolling]} footer={foot}>
+          {children}
+        </KeyboardScroll>
+      )}
+    </View>
+  );
+  if (!fixed) return page;
+  return (
+    <KeyboardLift spare={padding.paddingBottom} style={styles.page}>
+      {page}
+    </KeyboardLift>
   );
 }
 
@@ -70,5 +76,10 @@ const useStyles = themed((palette) => ({
   header: { paddingHorizontal: space.l, paddingVertical: space.m },
   fixed: { flex: 1, gap: space.s, paddingHorizontal: space.l },
   scrolling: { flexGrow: 1, gap: space.l, paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },
-  footer: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.l },
+  footer: {
+    paddingHorizontal: space.l,
+    paddingTop: space.s,
+    paddingBottom: space.l,
+    backgroundColor: palette.background,
+  },
 }));

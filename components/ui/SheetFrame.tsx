@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Modal, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalTurn } from '../../hooks/useModalTurn';
 import { themed } from '../../hooks/usePalette';
 import { useT } from '../../hooks/useT';
 import { useWide } from '../../hooks/useWide';
@@ -35,11 +36,15 @@ export function SheetFrame({
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(wide ? 0 : DISMISS_DRAG));
-  useEffect(() => void springTo(translateY, 0), [translateY]);
+  const visible = useModalTurn();
+  useEffect(() => {
+    if (visible) void springTo(translateY, 0);
+  }, [visible, translateY]);
 
   const close = (): void => void onClose();
   const drag = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, { dy }) => !wide && dy > space.xs,
+    // On a phone the modal takes every touch that nothing inside it claims at the start.
+    onStartShouldSetPanResponder: () => !wide,
     onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(0, dy)),
     onPanResponderRelease(_, { dy }) {
       void springTo(translateY, 0);
@@ -48,8 +53,18 @@ export function SheetFrame({
   });
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
-      <KeyboardLift style={[styles.backdrop, wide && styles.centred, { paddingTop: insets.top + space.xl }]}>
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <KeyboardLift
+        spare={insets.bottom}
+        style={[styles.backdrop, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={close} />
         <Animated.View
           style={[

@@ -69,6 +69,7 @@ export function SortableList<T extends { id: string }>({
       renderItem={renderRow}
       onPlaceholderIndexChange={hapticTick}
       onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
+      keyboardShouldPersistTaps="handled"
       activationDistance={space.s}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { feedbackStore, type ToastMessage } from '../../context/feedback';
 import { themed } from '../../hooks/usePalette';
 import { corner, size, space } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { KeyboardDock } from './keyboard';
 import { Line } from './Stack';
 import { Txt } from './Txt';
 
@@ -32,7 +33,7 @@ export function ToastBar({ toast }: { toast: ToastMessage }): ReactNode {
   }
 
   return (
-    <View style={[styles.place, { bottom: insets.bottom + CLEARANCE }]}>
+    <KeyboardDock style={[styles.place, { bottom: insets.bottom + CLEARANCE }]}>
       <Line role={isError ? 'alert' : 'status'} style={styles.toast}>
         <Line style={styles.words}>
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'danger' : 'success'} />
@@ -40,7 +41,7 @@ export function ToastBar({ toast }: { toast: ToastMessage }): ReactNode {
         </Line>
         {action && <Button kind="link" label={action.label} onPress={act} />}
       </Line>
-    </View>
+    </KeyboardDock>
   );
 }
 
