@@ -65,7 +65,7 @@ export interface Account {
   confirmedPhone?: string;
   /** When a job next looks at an account that is waiting or closing. */
   reviewAt?: Instant | null;
-  /** `playerIds` as they were when deletion began, for one that is resumed. */
+  /** Set when deletion begins: the roster entries that it had then, and those that it had left. */
   formerPlayerIds?: string[];
   levelsReviewed?: boolean;
   firstStepsHidden?: boolean;
@@ -96,6 +96,8 @@ export interface AccountsRecords {
   users: Account;
   usernames: UsernameClaim;
   codes: IssuedCode;
+  /** One record: how far the look for logins without an account has come, and when it goes on. */
+  loginScans: { id: string; pageToken: string | null; dueAt: Instant };
 }
 
 export const ownProfileSchema = object({

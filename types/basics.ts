@@ -32,6 +32,12 @@ export interface Purged {
   purgeAt: Date;
 }
 
+/** A place in a query's order: after one record, or with no id after all that have the value. */
+export interface Cursor {
+  value: number;
+  id?: string;
+}
+
 /** A file as it travels through a callable. */
 export interface EncodedFile {
   name: string;

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import type { Mail, PushMessage } from './adapters';
-import type { Instant, Phrase, Purged, Span } from './basics';
+import type { Cursor, Instant, Phrase, Purged, Span } from './basics';
 import { callable } from './contract';
 import { field } from './fields';
 
@@ -151,8 +151,8 @@ export interface NoticesRecords {
   stoppedAddresses: StoppedAddress;
   reminderSettings: ReminderSettings;
   reminders: Reminder;
-  /** One record: when sessions were last looked through for reminders. */
-  reminderScans: { id: string; at: Instant };
+  /** One record: for each of `REMINDER_HOURS`, how far sessions have been looked through for reminders. */
+  reminderScans: { id: string; reached?: Record<number, Cursor> };
 }
 
 export const noticesCalls = {

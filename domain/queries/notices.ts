@@ -1,4 +1,4 @@
-import type { Instant, Span } from '../../types/basics';
+import type { Instant } from '../../types/basics';
 import { NOTICE_LIMITS } from '../../types/notices';
 import { select } from '../select';
 
@@ -40,11 +40,6 @@ export const devicesOf = (userId: string) =>
 
 export const devicesWithToken = (token: string) => select('pushDevices', { where: [['token', '==', token]] });
 
-/** Every coach's sessions that start after the span's start, up to and including its end. */
-export const sessionsComingUp = ({ start, end }: Span) =>
-  select('sessions', {
-    where: [
-      ['start', '>', start],
-      ['start', '<=', end],
-    ],
-  });
+/** Every coach's sessions, to be read from a cursor on. */
+export const sessionsStartingBy = (latest: Instant, limit: number) =>
+  select('sessions', { where: [['start', '<=', latest]], orderBy: ['start', 'asc'], limit });

@@ -106,6 +106,18 @@ test('a player’s deletion frees their future seats, and leaves the coach an an
   expect(entry.name).not.toContain('Ana');
 });
 
+test('a player’s deletion also takes their name off the requests to a coach whom they had left', async () => {
+  const { coach, account, player } = await smallAcademy();
+  const { id: sessionId } = await addSession(coach);
+  const { requestId } = await callHere(account, 'requestSpot', { playerId: player.id, sessionId });
+  await callHere(account, 'leaveCoach', { playerId: player.id });
+  expect(await db.get('classRequests', requestId)).toMatchObject({ playerName: account.name });
+
+  await callHere(account, 'deleteMyAccount');
+  await expectErased(account);
+  expect(await db.get('classRequests', requestId)).toBeNull();
+});
+
 test('a coach’s deletion tells the players of their canceled classes, and lets go of them', async () => {
   const { coach, account } = await smallAcademy();
   await callHere(coach, 'deleteMyAccount');

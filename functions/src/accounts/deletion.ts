@@ -1,12 +1,15 @@
+import { entriesLeftBy } from '../../../domain/queries/roster';
 import type { Account, accountsCalls } from '../../../types/accounts';
 import { MINUTE } from '../../../types/basics';
 import type { CollectionName } from '../../../types/records';
 import type { Handler } from '../core/callable';
 import type { Context } from '../core/context';
+import { deleteEach } from '../core/store';
 import { deleteLogin, requireRecentSignIn } from './logins';
 import { ownerships, recordsOf } from './ownRecords';
 
-const PAGE_SIZE = 400;
+/** A page of the fullest exercises still fits in a function's memory. */
+const PAGE_SIZE = 100;
 /** Longer than a function may run, so the job takes over only a deletion that has stopped. */
 const RESUME_AFTER = 10 * MINUTE;
 
@@ -18,10 +21,11 @@ const markClosing = (context: Context, userId: string, onlyIf: Condition = () =>
     const account = await tx.get('users', userId);
     if (!account || account.status === 'closing') return true;
     if (!onlyIf(account)) return false;
+    const left = await tx.find(entriesLeftBy(userId));
     tx.update('users', userId, {
       status: 'closing',
       reviewAt: tx.now + RESUME_AFTER,
-      formerPlayerIds: account.playerIds,
+      formerPlayerIds: [...account.playerIds, ...left.map(({ id }) => id)],
     });
     tx.delete('usernames', account.username);
     return true;
@@ -45,7 +49,7 @@ async function eraseRecords(
 ): Promise<void> {
   const page = await recordsOf(context, account, collection, field, PAGE_SIZE);
   if (page.length === 0) return;
-  await context.transactAlways((tx) => page.forEach(({ id }) => tx.delete(collection, id)));
+  await deleteEach(collection, page);
   if (page.length >= PAGE_SIZE) await eraseRecords(context, account, collection, field);
 }
 

@@ -1,4 +1,5 @@
 import {
+  FieldPath,
   FieldValue,
   getFirestore,
   type DocumentSnapshot,
@@ -7,6 +8,7 @@ import {
 } from 'firebase-admin/firestore';
 import { selectsNothing } from '../../../domain/select';
 import { refusals } from '../../../i18n/problems';
+import type { Cursor } from '../../../types/basics';
 import { refusal } from '../../../types/contract';
 import {
   collectionPath,
@@ -19,13 +21,16 @@ import {
 } from '../../../types/records';
 
 export type Patch<C extends CollectionName> = { [K in keyof Fields<C>]?: Fields<C>[K] | FieldValue };
-type CoachOwned = { [C in CollectionName]: Records[C] extends { coachId: string } ? C : never }[CollectionName];
+export type CollectionWith<Shape> = { [C in CollectionName]: Records[C] extends Shape ? C : never }[CollectionName];
+type CoachOwned = CollectionWith<{ coachId: string }>;
 
 export interface Reader {
   get<C extends CollectionName>(collection: C, key: RecordKey): Promise<Records[C] | null>;
   /** Those that exist, in one round trip. */
   getAll<C extends CollectionName>(collection: C, keys: RecordKey[]): Promise<Records[C][]>;
   find<C extends CollectionName>(query: RecordQuery<C>): Promise<Records[C][]>;
+  /** Goes on with a query in ascending order from a place in it. */
+  findAfter<C extends CollectionName>(query: RecordQuery<C>, cursor: Cursor): Promise<Records[C][]>;
   /** Refuses with `notFound` if it is missing. */
   need<C extends CollectionName>(collection: C, key: RecordKey): Promise<Records[C]>;
   /** Another coach's record is refused like a missing one, so that ids cannot be probed. */
@@ -60,6 +65,9 @@ export function createReader(transaction?: Transaction): Reader {
   const existing = <C extends CollectionName>(snapshots: DocumentSnapshot[]): Records[C][] =>
     snapshots.map(recordOf<C>).filter((record) => record !== null);
 
+  const run = async <C extends CollectionName>(query: Query): Promise<Records[C][]> =>
+    existing<C>((await (transaction ? transaction.get(query) : query.get())).docs);
+
   const reader: Reader = {
     async getAll(collection, keys) {
       if (keys.length === 0) return [];
@@ -67,10 +75,10 @@ export function createReader(transaction?: Transaction): Reader {
       return existing(await (transaction ? transaction.getAll(...refs) : getFirestore().getAll(...refs)));
     },
     get: async (collection, key) => (await reader.getAll(collection, [key]))[0] ?? null,
-    async find(spec) {
-      if (selectsNothing(spec)) return [];
-      const query = toFirestore(spec);
-      return existing((await (transaction ? transaction.get(query) : query.get())).docs);
+    find: async (spec) => (selectsNothing(spec) ? [] : run(toFirestore(spec))),
+    findAfter(spec, { value, id }) {
+      const query = toFirestore(spec).orderBy(FieldPath.documentId());
+      return run(id ? query.startAfter(value, id) : query.startAfter(value));
     },
     async need(collection, key) {
       const record = await reader.get(collection, key);
@@ -84,6 +92,12 @@ export function createReader(transaction?: Transaction): Reader {
     },
   };
   return reader;
+}
+
+/** Not in a transaction, whose 10 MiB count each deleted record in full, with its index entries. */
+export async function deleteEach(collection: CollectionName, records: { id: string }[]): Promise<void> {
+  const writer = getFirestore().bulkWriter();
+  await Promise.all([...records.map(({ id }) => writer.delete(refOf(collection, id))), writer.close()]);
 }
 
 export type Write = (transaction: Transaction) => void;

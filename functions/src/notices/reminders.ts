@@ -1,11 +1,11 @@
 import { classPath } from '../../../domain/appPaths';
-import { byId, chunked, unique } from '../../../domain/lists';
-import { remindersDue, sessionsComingUp } from '../../../domain/queries/notices';
+import { byId, unique } from '../../../domain/lists';
+import { remindersDue, sessionsStartingBy } from '../../../domain/queries/notices';
 import { releaseTime } from '../../../domain/quietHours';
 import { isUpcoming, markId } from '../../../domain/sessions';
 import { reminderNotice } from '../../../i18n/classNotices';
 import type { Account } from '../../../types/accounts';
-import { DAY, HOUR } from '../../../types/basics';
+import { DAY, HOUR, type Cursor } from '../../../types/basics';
 import type { Session } from '../../../types/classes';
 import { REMINDER_HOURS, USUAL_REMINDER_HOURS, type NoticeDraft } from '../../../types/notices';
 import type { Context, Tx } from '../core/context';
@@ -21,7 +21,8 @@ const SESSIONS_A_TRANSACTION = 100;
 /** A class that moves is reminded of again. */
 const reminderId = ({ id, start }: Session): string => `${id}_${start}`;
 
-async function planFor(tx: Tx, sessions: Session[]): Promise<void> {
+async function planFor(tx: Tx, page: Session[]): Promise<void> {
+  const sessions = page.filter((session) => isUpcoming(session, tx.now) && session.playerIds.length > 0);
   const settings = byId(await tx.getAll('reminderSettings', unique(sessions.map(({ coachId }) => coachId))));
   const planned = byId(await tx.getAll('reminders', sessions.map(reminderId)));
   for (const session of sessions) {
@@ -36,20 +37,29 @@ async function planFor(tx: Tx, sessions: Session[]): Promise<void> {
 /**
  * Looks only at sessions that have passed one of the possible lead times since the last run.
  * So a class made at short notice, or a changed setting, is caught at the next of them.
+ * Each full page stores its place, so a run that is cut short after an outage does not start again.
  */
-async function planReminders({ db, now, transact }: Context): Promise<void> {
-  const scan = await db.get('reminderScans', SCAN);
-  const since = scan && scan.at <= now ? scan.at : 0;
-  const spans = REMINDER_HOURS.map((hours) => ({
-    start: Math.max(now, since + hours * HOUR),
-    end: now + hours * HOUR,
-  }));
-  const found = await Promise.all(spans.map((span) => db.find(sessionsComingUp(span))));
-  const sessions = [...byId(found.flat()).values()].filter(
-    (session) => isUpcoming(session, now) && session.playerIds.length > 0,
-  );
-  for (const some of chunked(sessions, SESSIONS_A_TRANSACTION)) await transact((tx) => planFor(tx, some));
-  await transact((tx) => tx.set('reminderScans', { id: SCAN, at: now }));
+export async function planReminders({ db, now, transact }: Context): Promise<void> {
+  const reached = { ...(await db.get('reminderScans', SCAN))?.reached };
+  const savePlace = (): Promise<void> => transact((tx) => tx.set('reminderScans', { id: SCAN, reached }));
+
+  async function planFrom(cursor: Cursor, hours: number): Promise<void> {
+    const latest = now + hours * HOUR;
+    const page = await db.findAfter(sessionsStartingBy(latest, SESSIONS_A_TRANSACTION), cursor);
+    if (page.length > 0) await transact((tx) => planFor(tx, page));
+    const last = page[SESSIONS_A_TRANSACTION - 1];
+    reached[hours] = last ? { value: last.start, id: last.id } : { value: latest };
+    if (!last) return;
+    await savePlace();
+    await planFrom(reached[hours], hours);
+  }
+
+  for (const hours of REMINDER_HOURS) {
+    const stored = reached[hours];
+    const isAhead = stored && stored.value > now && stored.value <= now + hours * HOUR;
+    await planFrom(isAhead ? stored : { value: now }, hours);
+  }
+  await savePlace();
 }
 
 function reminderOf(session: Session, coach: Account, playerId: string): NoticeDraft {
