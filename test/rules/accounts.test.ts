@@ -84,7 +84,7 @@ test('nobody creates or deletes an account record, not even their own', async ()
   expect(await whoMay(set('users/new', sampleAccount({ id: 'new', name: 'N', role: 'coach' })))).toEqual([]);
 });
 
-test.each(['usernames', 'codes'])('nobody reads or writes %s', async (collection) => {
+test.each(['usernames', 'codes', 'loginScans'])('nobody reads or writes %s', async (collection) => {
   await given({ [`${collection}/player`]: { userId: 'player' } });
   expect(await whoMay(get(`${collection}/player`))).toEqual([]);
   expect(await whoMay(list({ collection, where: [['userId', '==', 'player']] }))).toEqual([]);

@@ -8,6 +8,7 @@ import { deleteMyAccount, eraseAccount } from './deletion';
 import { guardianPage } from './guardianPage';
 import { remindUsername, resolveUsername } from './recovery';
 import { abandonSignUp, completeSignUp } from './signUp';
+import { removeStrayLogins } from './strayLogins';
 import { accountChanged, reviewAccounts } from './upkeep';
 import { requestCode, verifyCode } from './verification';
 
@@ -27,7 +28,10 @@ export const accounts: Subject<AccountsRecords, typeof accountsCalls> = {
     deleteMyAccount,
   },
   pages: { [GUARDIAN_PAGE]: guardianPage },
-  jobs: { reviewAccounts: { every: 'minute', run: reviewAccounts } },
+  jobs: {
+    reviewAccounts: { every: 'minute', run: reviewAccounts },
+    removeStrayLogins: { every: 'night', run: removeStrayLogins },
+  },
   triggers: { accountChanged },
   onAuthDeleted: eraseAccount,
   privacy: {
@@ -35,6 +39,7 @@ export const accounts: Subject<AccountsRecords, typeof accountsCalls> = {
       users: ownedBy('id'),
       usernames: ownedBy('userId'),
       codes: { exportBy: [], eraseBy: ['userId'], expires: true },
+      loginScans: ownedBy(),
     },
   },
 };
