@@ -21,7 +21,8 @@ export interface Deployment {
   adapters(): ServerAdapters;
 }
 
-const SCHEDULES = { minute: 'every 1 minutes', night: 'every day 02:00' };
+/** A run stops after a few minutes, so a night's work gets one every five minutes from 00:00 to 07:00 UTC. */
+const SCHEDULES = { minute: 'every 1 minutes', night: '*/5 0-6 * * *' };
 
 function gather<T>(partOf: (subject: (typeof subjects)[number]) => Record<string, T> | undefined): [string, T][] {
   return subjects.flatMap((subject) => Object.entries(partOf(subject) ?? {}));
@@ -33,6 +34,7 @@ export const jobs = gather((subject) => subject.jobs);
 export function createFunctions({ secrets, adapters }: Deployment): Record<string, unknown> {
   getFirestore(initializeApp()).settings({ ignoreUndefinedProperties: true });
   const options = { region: FUNCTIONS_REGION, secrets, maxInstances: 10, memory: '512MiB' as const };
+  const background = { ...options, timeoutSeconds: 540 };
   const context = () => createContext(adapters(), subjects);
   const handlers = new Map(gather((subject) => subject.calls as Record<string, Handler<Contract>>));
   const pages = Object.fromEntries(gather((subject) => subject.pages));
@@ -46,7 +48,11 @@ export function createFunctions({ secrets, adapters }: Deployment): Record<strin
     });
 
   const watch = ({ collection, parent, on, run }: Trigger) => {
-    const target = { ...options, retry: true, document: `${parent ? `${parent}/{parentId}/` : ''}${collection}/{id}` };
+    const target = {
+      ...background,
+      retry: true,
+      document: `${parent ? `${parent}/{parentId}/` : ''}${collection}/{id}`,
+    };
     const handle = async (params: { parentId?: string }, before?: DocumentSnapshot, after?: DocumentSnapshot) =>
       run(
         {
@@ -63,7 +69,13 @@ export function createFunctions({ secrets, adapters }: Deployment): Record<strin
 
   // Only first-generation functions hear of a deleted Auth account.
   const authDeleted = inRegion(FUNCTIONS_REGION)
-    .runWith({ secrets, maxInstances: options.maxInstances, failurePolicy: true, timeoutSeconds: 540 })
+    .runWith({
+      secrets,
+      maxInstances: options.maxInstances,
+      memory: '512MB',
+      failurePolicy: true,
+      timeoutSeconds: background.timeoutSeconds,
+    })
     .auth.user()
     .onDelete(async ({ uid }) => {
       for (const subject of subjects) await subject.onAuthDeleted?.(uid, await context());
@@ -81,7 +93,7 @@ export function createFunctions({ secrets, adapters }: Deployment): Record<strin
     ...gather((subject) => subject.triggers).map(([name, definition]) => [name, watch(definition)]),
     ...jobs.map(([name, { every, run }]) => [
       name,
-      onSchedule({ ...options, maxInstances: 1, timeoutSeconds: 540, schedule: SCHEDULES[every] }, async () =>
+      onSchedule({ ...background, maxInstances: 1, schedule: SCHEDULES[every], timeZone: 'UTC' }, async () =>
         run(await context()),
       ),
     ]),

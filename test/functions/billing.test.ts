@@ -133,6 +133,13 @@ test('a month is charged once, at the price of its day, until the player leaves'
   expect(await balance()).toMatchObject({ owed: 19_000, plan: null, nextFeeAt: null });
 });
 
+test('a month in which the job never ran is charged when it runs again', async () => {
+  await book('setTerms', MONTHLY);
+  await setClock(madrid('2027-04-02 03:00'));
+  await chargeDueFees(await contextHere());
+  expect(await balance()).toMatchObject({ owed: 18_000, nextFeeAt: madrid('2027-05-01 00:00') });
+});
+
 test('a payment counts once however often it is sent, and deleting an old line corrects the balance', async () => {
   await book('recordMoney', { kind: 'charge', amount: 9000, date: '2026-10-01' });
   const payment = { playerId: player.id, kind: 'payment', amount: 4550, date: '2027-02-01', callId: 'once' };

@@ -2,7 +2,7 @@ import { feesBetween, lineOn, type Payer } from '../../../domain/billing/entries
 import { without } from '../../../domain/lists';
 import { feesDue } from '../../../domain/queries/billing';
 import { dateOf, monthSpan, monthStartOf } from '../../../domain/time';
-import type { PlainDate } from '../../../types/basics';
+import { DAY, type PlainDate } from '../../../types/basics';
 import type { LedgerEntry, Terms } from '../../../types/billing';
 import type { Context, Listeners, Tx } from '../core/context';
 import { drain } from '../core/drain';
@@ -22,7 +22,9 @@ async function chargeMonth(tx: Tx, playerId: string): Promise<void> {
   const [{ zone }, { enabled }] = await Promise.all([tx.need('users', coachId), billingSettingsOf(tx, coachId)]);
   const payer = { coachId, playerId, zone };
   const today = dateOf(tx.now, zone);
-  const fees = enabled ? feesBetween(payer, monthStartOf(today), today, monthPrice) : [];
+  // A day on, it is the same month even if the coach has changed zone since.
+  const firstDue = monthStartOf(dateOf(nextFeeAt + DAY, zone));
+  const fees = enabled ? feesBetween(payer, firstDue, today, monthPrice) : [];
   await post(tx, payer, { put: await notYetCharged(tx, fees), nextFeeAt: monthSpan(today, zone).end });
 }
 
