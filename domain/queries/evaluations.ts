@@ -16,13 +16,15 @@ export const evaluationsBefore = (coachId: string, playerId: string, before: Ins
     limit,
   });
 
-export const sessionEvaluations = (coachId: string, sessionId: string) =>
+export const evaluationsOfSessions = (coachId: string, sessionIds: string[]) =>
   select('evaluations', {
     where: [
       ['coachId', '==', coachId],
-      ['sessionId', '==', sessionId],
+      ['sessionId', 'in', sessionIds],
     ],
   });
+
+export const sessionEvaluations = (coachId: string, sessionId: string) => evaluationsOfSessions(coachId, [sessionId]);
 
 export const evaluationsSharedWith = (playerId: string, limit: number) =>
   select('sharedEvaluations', { where: [['playerId', '==', playerId]], orderBy: ['sharedAt', 'desc'], limit });

@@ -2,13 +2,24 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { getFirestore as adminFirestore } from 'firebase-admin/firestore';
 import { connectFirestoreEmulator, doc, getDoc, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { LOOPBACK } from '../../dev/addresses';
+import { hasUnsentEdits } from '../../domain/evaluations';
 import { skillsOf } from '../../domain/queries/evaluations';
-import { contextHere } from '../support/inProcess';
+import { callHere, contextHere } from '../support/inProcess';
 import { noticeTo } from '../support/notices';
 import { ports } from '../support/ports';
 import { addEvaluation, addSkills } from '../support/evaluations';
 import { callAs, mailTo } from '../support/server';
-import { addCoach, addPlayer, addPlayerAccount, addStudent, db, freshId, inDays, patch } from '../support/world';
+import {
+  addCoach,
+  addPlayer,
+  addPlayerAccount,
+  addSession,
+  addStudent,
+  db,
+  freshId,
+  inDays,
+  patch,
+} from '../support/world';
 
 const EVERYTHING = { skills: true, notes: true, chart: true };
 
@@ -106,6 +117,23 @@ test('deleting the latest evaluation takes its copy, and the date falls back', a
   expect(await db.get('players', player.id)).toMatchObject({ lastEvaluatedAt: older.date });
   await callAs(coach, 'deleteEvaluation', { evaluationId: older.id });
   expect(await db.get('players', player.id)).toMatchObject({ lastEvaluatedAt: null });
+});
+
+test('an evaluation moves with its class, and so does the date from which its player is due', async () => {
+  const session = await addSession(coach, { start: inDays(-2), playerIds: [player.id] });
+  const [other, ofClass] = await Promise.all([rated(2, -5), rated(3, -2, { sessionId: session.id })]);
+  const edit = (changes) =>
+    callHere(coach, 'updateClass', { sessionId: session.id, scope: 'one', changes, skipClashes: false });
+  await share(ofClass);
+
+  await edit({ start: inDays(-9), title: 'Lobs' });
+  const moved = await db.get('evaluations', ofClass.id);
+  expect(moved).toMatchObject({ date: inDays(-9), title: 'Lobs' });
+  expect(hasUnsentEdits(moved)).toBe(true);
+  expect(await db.get('players', player.id)).toMatchObject({ lastEvaluatedAt: other.date });
+
+  await edit({ start: inDays(-1) });
+  expect(await db.get('players', player.id)).toMatchObject({ lastEvaluatedAt: inDays(-1) });
 });
 
 test('neither another coach nor the player can share, unshare or delete an evaluation', async () => {

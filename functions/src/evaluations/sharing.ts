@@ -5,6 +5,7 @@ import { refusal } from '../../../types/contract';
 import { EVALUATION_LIMITS, type evaluationsCalls } from '../../../types/evaluations';
 import type { Handlers } from '../core/callable';
 import { notify } from '../core/notify';
+import { saveLastEvaluated } from './dates';
 
 type Calls = Handlers<typeof evaluationsCalls>;
 
@@ -43,9 +44,8 @@ export const stopSharingEvaluation: Calls['stopSharingEvaluation'] = ({ evaluati
 /** A callable, because the player's copy must go with it. */
 export const deleteEvaluation: Calls['deleteEvaluation'] = ({ evaluationId: id }, { me, transact }) =>
   transact(async (tx) => {
-    const { playerId } = await tx.needOwn('evaluations', id, me.id);
-    const latestTwo = await tx.find(evaluationsBefore(me.id, playerId, Number.MAX_SAFE_INTEGER, 2));
+    const evaluation = await tx.needOwn('evaluations', id, me.id);
     tx.delete('sharedEvaluations', id);
     tx.delete('evaluations', id);
-    tx.update('players', playerId, { lastEvaluatedAt: latestTwo.find((other) => other.id !== id)?.date ?? null });
+    await saveLastEvaluated(tx, evaluation, [{ id, date: null }]);
   });
