@@ -1,4 +1,4 @@
-import { coachSessions } from '../../domain/queries/classes';
+import { coachSessions, coachSessionsChanged } from '../../domain/queries/classes';
 import { newMark } from '../../domain/sessions';
 import { dateOf, timeOf } from '../../domain/time';
 import { callHere } from '../support/inProcess';
@@ -200,4 +200,21 @@ test('only an active coach creates a class, with valid input', async () => {
   await expect(create({ repeat: { weekdays: [2], endsBefore: '2027-02-02' } })).rejects.toMatchObject({
     code: 'noDates',
   });
+});
+
+test('canceling "all future" from a restored date leaves the end of the series where it was', async () => {
+  const { sessionId } = await callHere(coach, 'createClass', { ...CLASS, repeat: FOUR_MONDAYS });
+  const { seriesId } = await db.get('sessions', sessionId);
+  const restored = { sessionId: `${seriesId}-2027-02-15`, scope: 'future' };
+  await callHere(coach, 'cancelClass', { sessionId, scope: 'future' });
+  await callHere(coach, 'restoreClass', restored);
+  await callHere(coach, 'cancelClass', restored);
+  expect(await db.get('series', seriesId)).toMatchObject({ endsBefore: '2027-02-01' });
+});
+
+test('a class whose level is deleted counts as changed, so that the offline copy fetches it', async () => {
+  const { id: levelId } = await addLevel(coach);
+  const { id } = await addSession(coach, { levelId });
+  await callHere(coach, 'deleteLevel', { levelId, replacementId: null });
+  expect(await db.find(coachSessionsChanged(coach.id, 0))).toMatchObject([{ id, levelId: null }]);
 });

@@ -24,8 +24,12 @@ export async function cancelSessions(tx: Tx, sessions: Session[], cancelReason: 
 export const cancelClass: Handler<typeof classesCalls.cancelClass> = ({ sessionId, scope, reason }, { me, transact }) =>
   transact(async (tx) => {
     const session = await tx.needOwn('sessions', sessionId, me.id);
-    if (scope === 'one' || !session.seriesId) return cancelSessions(tx, [session], reason);
-    tx.update('series', session.seriesId, { endsBefore: session.seriesDate, extendAt: null });
+    const { seriesId, seriesDate } = session;
+    if (scope === 'one' || !seriesId || !seriesDate) return cancelSessions(tx, [session], reason);
+    // A date that was restored after the series had ended lies past its end, which stays.
+    const { endsBefore } = await tx.need('series', seriesId);
+    if (!endsBefore || seriesDate < endsBefore)
+      tx.update('series', seriesId, { endsBefore: seriesDate, extendAt: null });
     return cancelSessions(tx, await thisAndFuture(tx, session), reason);
   });
 

@@ -27,8 +27,9 @@ export const freeFutureSeats: Listeners['playerLeft'] = async ({ player }, tx) =
 
 export const relevelClasses: Listeners['levelDeleted'] = async ({ levelId, replacementId }, tx) => {
   const [sessions, series] = await Promise.all([tx.find(sessionsAtLevel(levelId)), tx.find(seriesAtLevel(levelId))]);
-  for (const { id } of sessions) tx.update('sessions', id, { levelId: replacementId });
   for (const { id } of series) tx.update('series', id, { levelId: replacementId });
+  const changes = sessions.map((before) => ({ before, after: { ...before, levelId: replacementId } }));
+  await saveSessions(tx, changes, { announce: false });
 };
 
 export async function cancelLeavingCoachsClasses(account: Account, { transact }: Context): Promise<void> {
