@@ -27,8 +27,10 @@ export const coachSessionsNear = (coachId: string, span: Span) => coachSessions(
 export const courtSessionsNear = (courtId: string, span: Span) =>
   startingIn(['place.courtId', '==', courtId], withLongestClass(span));
 
-export const clubSessionsNear = (clubId: string, span: Span) =>
-  startingIn(['place.clubId', '==', clubId], withLongestClass(span));
+export const clubSessions = (clubId: string, span: Span, limit?: number) =>
+  startingIn(['place.clubId', '==', clubId], span, limit);
+
+export const clubSessionsNear = (clubId: string, span: Span) => clubSessions(clubId, withLongestClass(span));
 
 /** One player's sessions, as read by their coach. */
 export const sessionsWithPlayer = (coachId: string, playerId: string, from: Instant, limit?: number) =>

@@ -1,4 +1,4 @@
-import type { Instant, Span } from '../../types/basics';
+import type { Instant } from '../../types/basics';
 import { select } from '../select';
 
 export const clubsCoachedBy = (coachId: string) =>
@@ -28,17 +28,6 @@ export const clubPlayers = (clubId: string) =>
 export const seriesAtClub = (clubId: string) => select('series', { where: [['place.clubId', '==', clubId]] });
 
 export const seriesOnCourt = (courtId: string) => select('series', { where: [['place.courtId', '==', courtId]] });
-
-export const clubSessions = (clubId: string, { start, end }: Span, limit?: number) =>
-  select('sessions', {
-    where: [
-      ['place.clubId', '==', clubId],
-      ['start', '>=', start],
-      ['start', '<', end],
-    ],
-    orderBy: ['start', 'asc'],
-    limit,
-  });
 
 export const courtSessionsFrom = (courtId: string, from: Instant, limit?: number) =>
   select('sessions', {

@@ -1,6 +1,5 @@
 import { placeAt } from '../../domain/clubs';
-import { coachSessions, seriesOf } from '../../domain/queries/classes';
-import { clubSessions } from '../../domain/queries/clubs';
+import { coachSessions, seriesOf, clubSessions } from '../../domain/queries/classes';
 import { placeLabel } from '../../domain/sessions';
 import { HOUR } from '../../types/basics';
 import { addClub, onCourt } from '../support/clubs';

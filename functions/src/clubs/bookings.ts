@@ -1,7 +1,6 @@
 import { bookingsSeenBy, tallyHours } from '../../../domain/clubs';
 import { unique, without } from '../../../domain/lists';
-import { clubSessionsNear } from '../../../domain/queries/classes';
-import { clubSessions } from '../../../domain/queries/clubs';
+import { clubSessions, clubSessionsNear } from '../../../domain/queries/classes';
 import { monthSpan } from '../../../domain/time';
 import { refusals } from '../../../i18n/problems';
 import { DAY, type Span } from '../../../types/basics';

@@ -1,7 +1,8 @@
 import { takesNewSlot } from '../../../domain/classEdits';
 import { courtIn, currentPlace, isSamePlace, outdatesPlaces, placeAt } from '../../../domain/clubs';
 import { grouped, unique } from '../../../domain/lists';
-import { clubSessions, seriesAtClub } from '../../../domain/queries/clubs';
+import { clubSessions } from '../../../domain/queries/classes';
+import { seriesAtClub } from '../../../domain/queries/clubs';
 import { clubRefusals } from '../../../i18n/clubNotices';
 import { refusals } from '../../../i18n/problems';
 import type { Instant } from '../../../types/basics';
