@@ -24,6 +24,12 @@ const UNINDEXED = [
   'threads.members',
   'threads.unread',
   'unreadTallies.threads',
+  'evaluations.stars',
+  'evaluations.notes',
+  'sharedEvaluations.ratings',
+  'sharedEvaluations.trends',
+  'balances.checkpoint',
+  'players.levelHistory',
 ];
 
 /** Every query of `domain/queries`, by name. A query's shape does not depend on its arguments, so any will do. */

@@ -3,6 +3,7 @@ import type { Instant, Role, Span } from './basics';
 import type { Session } from './classes';
 import { callable } from './contract';
 import { field } from './fields';
+import { oneToken } from './roster';
 
 export const CLUB_LIMITS = {
   name: 60,
@@ -96,7 +97,6 @@ export interface ClubHours {
 const oneClub = object({ clubId: field.id() });
 const oneCourt = oneClub.shape({ courtId: field.id() });
 const oneMember = oneClub.shape({ userId: field.id() });
-const joinToken = object({ token: field.name(200) });
 
 export const clubNameSchema = object({ name: field.name(CLUB_LIMITS.name) });
 export const newClubSchema = clubNameSchema.shape({ courtCount: field.whole(0, CLUB_LIMITS.courts) });
@@ -112,8 +112,8 @@ export const clubsCalls = {
   /** A court that has classes is retired, and any other is deleted. */
   removeCourt: callable('coach', oneCourt).returns(),
   reopenCourt: callable('coach', oneCourt).returns(),
-  previewClub: callable('active', joinToken).returns<ClubPreview>(),
-  askToJoinClub: callable('active', joinToken).returns(),
+  previewClub: callable('active', oneToken).returns<ClubPreview>(),
+  askToJoinClub: callable('active', oneToken).returns(),
   answerClubRequest: callable('coach', oneMember.shape({ approve: field.flag() })).returns(),
   /** Also withdraws a request, and clears a rejected one. */
   leaveClub: callable('active', oneClub).returns(),

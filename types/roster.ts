@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { SIDES, type Instant, type PlainDate, type Side } from './basics';
+import { SIDES, type Instant, type PlainDate, type Purged, type Side } from './basics';
 import { callable } from './contract';
 import { field, NOTE_MAX } from './fields';
 
@@ -60,7 +60,7 @@ export interface CoachLink {
 }
 
 /** Its id is the token in `/join/<token>`, and is short enough to be the code that people type. */
-export interface JoinLink {
+export interface JoinLink extends Partial<Purged> {
   id: string;
   /** The issuer. */
   coachId: string;
@@ -111,7 +111,7 @@ export type PlayerDetails = InferType<typeof playerDetailsSchema>;
 
 const onePlayer = object({ playerId: field.id() });
 /** A token, a short code as it was typed, or a whole link. */
-const oneToken = object({ token: field.name(500) });
+export const oneToken = object({ token: field.name(500) });
 
 export const rosterCalls = {
   /** Its players and classes move to the replacement, which is required if it has players. */

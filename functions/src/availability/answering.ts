@@ -1,6 +1,5 @@
 import { wantedSessionId } from '../../../domain/classRequests';
 import { newSession } from '../../../domain/sessions';
-import { refusals } from '../../../i18n/problems';
 import { requestRefusals, requestWords } from '../../../i18n/requests';
 import { translator } from '../../../i18n/translate';
 import type { Account } from '../../../types/accounts';
@@ -10,6 +9,7 @@ import { refusal } from '../../../types/contract';
 import { created, saveSessions, takeSeat, withoutClashes } from '../classes/booking';
 import { resolvePlace } from '../clubs/places';
 import type { Tx } from '../core/context';
+import { needMine } from '../core/mine';
 import { newId } from '../core/store';
 import { needMyEntry, type Calls } from './openings';
 import { checkFree, checkStatus, recordStep } from './steps';
@@ -64,12 +64,6 @@ async function accept(tx: Tx, from: 'pending' | 'countered', booking: Booking): 
   return { sessionId };
 }
 
-async function needMyRequest(tx: Tx, me: Account, requestId: string): Promise<ClassRequest> {
-  const request = await tx.need('classRequests', requestId);
-  if (!me.playerIds.includes(request.playerId)) throw refusal(refusals, 'notFound');
-  return request;
-}
-
 export const acceptRequest: Calls['acceptRequest'] = ({ requestId, place }, { me, transact }) =>
   transact(async (tx) => {
     const request = await tx.needOwn('classRequests', requestId, me.id);
@@ -78,7 +72,7 @@ export const acceptRequest: Calls['acceptRequest'] = ({ requestId, place }, { me
 
 export const acceptSuggestion: Calls['acceptSuggestion'] = ({ requestId, start }, { me, transact }) =>
   transact(async (tx) => {
-    const request = await needMyRequest(tx, me, requestId);
+    const request = await needMine(tx, 'classRequests', requestId, me);
     const { coach } = await needMyEntry(tx, me, request.playerId);
     if (request.counterStart !== start) throw refusal(requestRefusals, 'suggestionChanged');
     return accept(tx, 'countered', { request, coach, place: request.counterPlace, caller: me });
@@ -103,14 +97,14 @@ export const declineRequest: Calls['declineRequest'] = ({ requestId }, { me, tra
 
 export const declineSuggestion: Calls['declineSuggestion'] = ({ requestId }, { me, transact }) =>
   transact(async (tx) => {
-    const request = await needMyRequest(tx, me, requestId);
+    const request = await needMine(tx, 'classRequests', requestId, me);
     checkStatus(tx, request, 'countered');
     await recordStep(tx, 'suggestionDeclined', { ...request, status: 'declined' });
   });
 
 export const withdrawRequest: Calls['withdrawRequest'] = ({ requestId }, { me, transact }) =>
   transact(async (tx) => {
-    const request = await needMyRequest(tx, me, requestId);
+    const request = await needMine(tx, 'classRequests', requestId, me);
     checkStatus(tx, request, 'pending', 'countered');
     await recordStep(tx, 'withdrawn', { ...request, status: 'withdrawn' });
   });

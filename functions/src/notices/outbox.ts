@@ -1,13 +1,19 @@
 import { outboxDue, outboxFrom } from '../../../domain/queries/notices';
 import type { Account } from '../../../types/accounts';
 import { DAY } from '../../../types/basics';
+import type { NoticeDraft } from '../../../types/notices';
 import type { Context } from '../core/context';
 import { drain } from '../core/drain';
+import type { Reader } from '../core/store';
 import { trigger } from '../core/subject';
 import { deliver } from './deliver';
 import { sendParcels } from './parcels';
 
 const IDS_KEPT = 60 * DAY;
+
+/** What was held for later, such as an invitation or the email about a message, stops with its sender's suspension. */
+const isSilenced = async (db: Reader, { notBefore, senderId }: NoticeDraft): Promise<boolean> =>
+  notBefore !== undefined && senderId !== undefined && (await db.get('users', senderId))?.status === 'suspended';
 
 /** The entry is taken in the transaction that delivers it, so the trigger and the sweep never both do. */
 async function release(context: Context, id: string): Promise<void> {
@@ -17,7 +23,7 @@ async function release(context: Context, id: string): Promise<void> {
     if (draft.id)
       tx.set('outbox', { id, draft: null, dueAt: null, senderId: null, purgeAt: new Date(tx.now + IDS_KEPT) });
     else tx.delete('outbox', id);
-    return deliver(tx, context, draft);
+    return (await isSilenced(context.db, draft)) ? [] : deliver(tx, context, draft);
   });
   await sendParcels(context, addresses);
 }

@@ -28,7 +28,7 @@ export const roster: Subject<RosterRecords, typeof rosterCalls> = {
       levels: ownedBy('coachId'),
       players: ownedBy('coachId'),
       coachLinks: ownedBy('coachId', 'userId'),
-      joinLinks: ownedBy('coachId'),
+      joinLinks: { ...ownedBy('coachId'), expires: true },
       entryClaims: ownedBy('coachId', 'userId'),
     },
     beforeErase: leaveEveryRoster,

@@ -3,6 +3,7 @@ import { JOIN_CODE_LENGTH, JOIN_CODE_LETTERS, joinTokenIn } from '../../../domai
 import { joinLinksFor } from '../../../domain/queries/roster';
 import { refusals } from '../../../i18n/problems';
 import { rosterRefusals } from '../../../i18n/rosterRefusals';
+import type { Account } from '../../../types/accounts';
 import { DAY, MINUTE, type Instant } from '../../../types/basics';
 import { refusal } from '../../../types/contract';
 import { ROSTER_LIMITS, type JoinLink, type rosterCalls } from '../../../types/roster';
@@ -15,15 +16,19 @@ const TRIES = { most: 30, per: 15 * MINUTE };
 
 export const countTry = (call: AccountCall): Promise<void> => throttle(call, `join/${call.me.id}`, TRIES);
 
-export async function liveLink(db: Reader, typed: string, now: Instant): Promise<JoinLink> {
+type LiveLink = JoinLink & { coach: Account };
+
+/** A link works only while its issuer's account does. */
+export async function liveLink(db: Reader, typed: string, now: Instant): Promise<LiveLink> {
   const token = joinTokenIn(typed);
-  const link = token && (await db.get('joinLinks', token));
-  if (!link || link.expiresAt <= now) throw refusal(rosterRefusals, 'deadLink');
-  return link;
+  const link = token ? await db.get('joinLinks', token) : null;
+  const coach = link && (await db.get('users', link.coachId));
+  if (!link || link.expiresAt <= now || coach?.status !== 'active') throw refusal(rosterRefusals, 'deadLink');
+  return { ...link, coach };
 }
 
 /** The live link behind a token or a typed code. It counts as a try, so call it outside a transaction. */
-export async function resolveJoinLink(typed: string, call: AccountCall): Promise<JoinLink> {
+export async function resolveJoinLink(typed: string, call: AccountCall): Promise<LiveLink> {
   await countTry(call);
   return liveLink(call.db, typed, call.now);
 }
@@ -49,7 +54,7 @@ export const issueJoinLink: Handler<typeof rosterCalls.issueJoinLink> = ({ clubI
     if (current) tx.delete('joinLinks', current.id);
     const expiresAt = tx.now + ROSTER_LIMITS.linkDays * DAY;
     const link = { id: await unusedToken(tx), coachId: me.id, clubId, playerId, expiresAt };
-    tx.set('joinLinks', link);
+    tx.set('joinLinks', { ...link, purgeAt: new Date(expiresAt) });
     return link;
   });
 

@@ -6,26 +6,21 @@ import { rosterNotices } from '../../../i18n/rosterNotices';
 import { rosterRefusals } from '../../../i18n/rosterRefusals';
 import type { Account } from '../../../types/accounts';
 import { refusal } from '../../../types/contract';
-import type { JoinLink, rosterCalls } from '../../../types/roster';
+import type { rosterCalls } from '../../../types/roster';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
 import { notify } from '../core/notify';
-import { newId, type Reader } from '../core/store';
+import { newId } from '../core/store';
 import { attach, entryWith } from './attachment';
 import { attachToExisting } from './entries';
 import { countTry, liveLink, resolveJoinLink } from './joinLinks';
-
-async function coachBehind(db: Reader, link: JoinLink): Promise<Account> {
-  const coach = await db.get('users', link.coachId);
-  if (link.clubId || coach?.status !== 'active') throw refusal(rosterRefusals, 'deadLink');
-  return coach;
-}
 
 export const readJoinLink: Handler<typeof rosterCalls.readJoinLink> = async ({ token }, call) => {
   const link = await resolveJoinLink(token, call);
   if (link.clubId) return { kind: 'club' };
   if (call.me.role !== 'player') throw refusal(rosterRefusals, 'playersOnly');
-  const [coach, entry] = await Promise.all([coachBehind(call.db, link), entryWith(call.db, call.me, link.coachId)]);
+  const { coach } = link;
+  const entry = await entryWith(call.db, call.me, coach.id);
   const openKind = entry && !entry.archived ? 'joined' : 'coach';
   return {
     kind: link.playerId ? 'personal' : openKind,
@@ -70,8 +65,9 @@ async function claimEntry(tx: Tx, account: Account, coach: Account, playerId: st
 export const joinCoach: Handler<typeof rosterCalls.joinCoach> = async ({ token }, call) => {
   await countTry(call);
   return call.transact(async (tx) => {
-    const link = await liveLink(tx, token, tx.now);
-    const [account, coach] = await Promise.all([tx.need('users', call.me.id), coachBehind(tx, link)]);
+    const { coach, ...link } = await liveLink(tx, token, tx.now);
+    if (link.clubId) throw refusal(rosterRefusals, 'deadLink');
+    const account = await tx.need('users', call.me.id);
     if (link.playerId) {
       tx.delete('joinLinks', link.id);
       await claimEntry(tx, account, coach, link.playerId);

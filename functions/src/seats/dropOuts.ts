@@ -13,10 +13,11 @@ import { SEAT_LIMITS, type seatsCalls } from '../../../types/seats';
 import { saveSessions, takeSeat } from '../classes/booking';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
+import { needMine } from '../core/mine';
 import { notify } from '../core/notify';
 import type { Reader } from '../core/store';
 import { spend } from '../core/throttle';
-import { entriesOf, needMine } from './entries';
+import { entriesOf } from './entries';
 import { inviteRulesOf } from './rules';
 
 export interface HeldSeat {

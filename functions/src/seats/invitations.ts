@@ -13,13 +13,13 @@ import { dotted } from '../../../utils/labels';
 import { takeSeat } from '../classes/booking';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
+import { needMine } from '../core/mine';
 import { notify } from '../core/notify';
 import { newId } from '../core/store';
-import { needMine } from './entries';
 import { loadFacts, loadRosterFacts } from './facts';
 
 async function issue(tx: Tx, invitation: SeatInvitation): Promise<void> {
-  const { id, playerId, coachName, title, levelName, place, start, arrivesAt, expiresAt } = invitation;
+  const { id, playerId, coachId, coachName, title, levelName, place, start, arrivesAt, expiresAt } = invitation;
   tx.set('seatInvitations', invitation);
   await notify(tx, {
     to: [{ playerId }],
@@ -28,6 +28,7 @@ async function issue(tx: Tx, invitation: SeatInvitation): Promise<void> {
     body: invitationNotices.offerBody,
     values: { coachName, what: dotted(title, levelName, place), when: { dayTime: start }, by: { dayTime: expiresAt } },
     link: invitationPath(id),
+    senderId: coachId,
     notBefore: arrivesAt,
     onlyIf: { collection: 'seatInvitations', id, field: 'status', equals: 'open' },
     // The link outlives the time to answer, so that a late reader learns what happened.
@@ -71,6 +72,7 @@ export async function answer(tx: Tx, invitation: SeatInvitation, accept: boolean
     tx.delete('waitingPlaces', markId(sessionId, playerId));
     return close(tx, invitation, 'declined');
   }
+  if ((await tx.get('users', coachId))?.status !== 'active') throw refusal(invitationOutcomes, 'lapsed');
   await takeSeat(tx, await tx.need('sessions', sessionId), playerId);
   await notify(tx, {
     to: [{ userId: coachId }],

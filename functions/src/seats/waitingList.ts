@@ -6,7 +6,8 @@ import { DAY } from '../../../types/basics';
 import { refusal } from '../../../types/contract';
 import { SEAT_LIMITS, type seatsCalls } from '../../../types/seats';
 import type { Handler } from '../core/callable';
-import { entriesOf, needMine } from './entries';
+import { needMine } from '../core/mine';
+import { entriesOf } from './entries';
 
 export const fullClasses: Handler<typeof seatsCalls.fullClasses> = async (_, { me, db, now }) => {
   const span = { start: now, end: now + SEAT_LIMITS.waitingDays * DAY };
