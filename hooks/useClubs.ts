@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { useMe } from '../context/account';
 import { askFirst } from '../context/feedback';
 import { clubPlayers, clubRequests, clubsCoachedBy, membershipsOf } from '../domain/queries/clubs';
 import { sortedByName } from '../domain/text';
 import { memberWords } from '../i18n/clubs';
+import { onWaking } from '../services/waking';
 import type { Span } from '../types/basics';
 import type { Club, ClubMember, CourtBooking } from '../types/clubs';
 import type { Failure } from './useAction';
@@ -50,12 +50,8 @@ export function useCourtBookings(clubId: string, span: Span | null, failure?: Fa
   const refresh = useEffectEvent(() => span && bookings.retry());
 
   useEffect(() => {
-    const stopFollowingFocus = navigation.addListener('focus', () => refresh());
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    return () => {
-      stopFollowingFocus();
-      appState.remove();
-    };
+    const stops = [navigation.addListener('focus', () => refresh()), onWaking(() => refresh())];
+    return () => stops.forEach((stop) => stop());
   }, [navigation]);
 
   const hasClashed = failure?.refusal.code === 'clash';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { currentTime } from '../services/adapters';
+import { onWaking } from '../services/waking';
 import type { Instant } from '../types/basics';
 
 /** The time, refreshed at an interval and when the app comes back. Round it to a day before putting it in a query. */
@@ -9,10 +9,10 @@ export function useNow(everyMs = 30_000): Instant {
   useEffect(() => {
     const refresh = (): void => setNow(currentTime());
     const timer = setInterval(refresh, everyMs);
-    const subscription = AppState.addEventListener('change', refresh);
+    const stopWaking = onWaking(refresh);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      stopWaking();
     };
   }, [everyMs]);
   return now;

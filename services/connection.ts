@@ -1,8 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import { refusals } from '../i18n/problems';
 import { refusal } from '../types/contract';
+import { onWaking } from './waking';
 
 interface Connection {
   hasNetwork: boolean;
@@ -30,10 +30,11 @@ export function watchNetwork(): () => void {
     connectionStore.setState({ hasNetwork: isConnected !== false });
   const check = (): void => void getNetworkStateAsync().then(record);
   check();
-  const subscriptions = [
-    addNetworkStateListener(record),
-    // Android withholds the network from a sleeping app, and does not say when it gives it back.
-    AppState.addEventListener('change', (state) => state === 'active' && check()),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  const subscription = addNetworkStateListener(record);
+  // Android withholds the network from a sleeping app, and does not say when it gives it back.
+  const stopChecking = onWaking(check);
+  return () => {
+    subscription.remove();
+    stopChecking();
+  };
 }

@@ -1,8 +1,8 @@
 import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
-import { AppState } from 'react-native';
 import { database } from '../firebase/database';
 import { recordPath } from '../types/records';
 import { connectionStore } from './connection';
+import { onWaking } from './waking';
 
 /** Firestore reconnects by itself now and then, which is no reason for a banner. */
 const GRACE_MS = 1500;
@@ -31,11 +31,9 @@ export function watchServer(userId: string): () => void {
   const stopNudging = connectionStore.subscribe(({ hasNetwork }, before) => {
     if (hasNetwork && !before.hasNetwork) reconnect();
   });
-  const waking = AppState.addEventListener('change', (state) => {
-    if (state === 'active' && connectionStore.getState().serverSilent) reconnect();
-  });
+  const stopWaking = onWaking(() => connectionStore.getState().serverSilent && reconnect());
   return () => {
-    waking.remove();
+    stopWaking();
     stopNudging();
     stop();
     settle();
