@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useMe } from '../../context/account';
 import type { Partner } from '../../domain/threads';
 import { dateOf } from '../../domain/time';
@@ -56,6 +56,13 @@ export function MessageList({ threadId, partner, window, sending, messageId }: M
   useEffect(() => {
     if (sendingId) followOwn();
   }, [sendingId]);
+
+  // The keyboard shortens the list from below, which would hide the message that is being answered.
+  const keepEnd = useEffectEvent(() => !isAway && !hasNewer && showEnd());
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => keepEnd());
+    return () => subscription.remove();
+  }, []);
 
   const watchScroll: ScrollViewProps['onScroll'] = ({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
