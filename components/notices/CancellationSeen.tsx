@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { without } from '../../domain/lists';
 import { dialable } from '../../domain/players';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useParticipants } from '../../hooks/useRoster';
-import { useShare } from '../../hooks/useShare';
+import { useOpenOrCopy, useShare } from '../../hooks/useShare';
 import { useT } from '../../hooks/useT';
 import { seenWords as words } from '../../i18n/notices';
 import type { Session } from '../../types/classes';
@@ -20,8 +19,8 @@ import { Row } from '../ui/Row';
 function UnawareRow({ player: { name, userId, email, notifyEmail, phone } }: { player: Player }): ReactNode {
   const t = useT();
   const withNoAccount = email && notifyEmail ? words.emailOnly : words.untold;
-  const { copy } = useShare();
-  const call = (): Promise<unknown> => Linking.openURL(`tel:${dialable(phone)}`).catch(() => copy(phone));
+  const openOrCopy = useOpenOrCopy();
+  const call = (): Promise<unknown> => openOrCopy(`tel:${dialable(phone)}`, phone);
   return (
     <Row
       title={name}

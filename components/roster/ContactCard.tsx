@@ -1,13 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { ageOn } from '../../domain/age';
 import { dialable } from '../../domain/players';
 import { dateOf } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useNotifySwitches } from '../../hooks/usePlayerEditing';
-import { useShare } from '../../hooks/useShare';
+import { useOpenOrCopy } from '../../hooks/useShare';
 import { useT } from '../../hooks/useT';
 import { playerProfileWords as words } from '../../i18n/players';
 import type { Player } from '../../types/roster';
@@ -20,12 +19,11 @@ export function ContactCard({ player, onEdit }: { player: Player; onEdit(): void
   const t = useT();
   const now = useNow();
   const format = useFormat();
-  const { copy } = useShare();
+  const openOrCopy = useOpenOrCopy();
   const switches = useNotifySwitches(player);
   const { email, phone, birthDate, userId } = player;
   const number = dialable(phone);
-  // A tablet has no dialler, and a phone may have no mail app.
-  const open = (url: string, detail: string) => () => Linking.openURL(url).catch(() => copy(detail));
+  const open = (url: string, detail: string) => () => openOrCopy(url, detail);
 
   const phoneButtons = (
     <>
