@@ -18,7 +18,6 @@ export const attendanceWords = phrases({
     es: { one: 'vino a {{attended}} de 1', other: 'vino a {{attended}} de las últimas {{count}}' },
     pt: { one: 'veio a {{attended}} de 1', other: 'veio a {{attended}} das últimas {{count}}' },
   },
-  rate: { en: '{{percent}}% attendance', es: '{{percent}} % de asistencia', pt: '{{percent}}% de presenças' },
   nobodyTitle: { en: 'Nobody is in this class', es: 'No hay nadie en esta clase', pt: 'Não há ninguém nesta aula' },
   nobodyBody: {
     en: 'Add players to it, then take attendance.',

@@ -27,7 +27,6 @@ export const billingWords = phrases({
     es: 'Abre un jugador para indicar cómo paga, venderle un bono o anotar un pago.',
     pt: 'Abre um jogador para indicar como paga, vender um pack ou registar um pagamento.',
   },
-  showAll: { en: 'Show all players', es: 'Ver todos los jugadores', pt: 'Ver todos os jogadores' },
   remind: { en: 'Remind', es: 'Avisar', pt: 'Lembrar' },
   remindNamed: { en: 'Remind {{name}}', es: 'Avisar a {{name}}', pt: 'Lembrar {{name}}' },
   shareNamed: {

@@ -32,7 +32,6 @@ export const billingFormWords = phrases({
   expires: { en: 'It expires', es: 'Caduca', pt: 'Tem validade' },
   lastDay: { en: 'Last day', es: 'Último día', pt: 'Último dia' },
   amount: { en: 'Amount', es: 'Importe', pt: 'Valor' },
-  date: { en: 'Date', es: 'Fecha', pt: 'Data' },
   note: { en: 'Note (optional)', es: 'Nota (opcional)', pt: 'Nota (opcional)' },
   noteHint: { en: 'The player sees it too.', es: 'El jugador también la ve.', pt: 'O jogador também a vê.' },
   notAnAmount: {

@@ -59,11 +59,9 @@ export const homeWords = phrases({
     es: 'Las clases aparecen aquí cuando tu entrenador te apunta. También puedes pedir una.',
     pt: 'As aulas aparecem aqui quando o teu treinador te inscreve. Também podes pedir uma.',
   },
-  noCoach: { en: 'No coach yet', es: 'Aún no tienes entrenador', pt: 'Ainda não tens treinador' },
   noCoachBody: {
     en: 'Ask your coach for their QR code or link, and your classes will show here.',
     es: 'Pide a tu entrenador su código QR o su enlace y tus clases aparecerán aquí.',
     pt: 'Pede ao teu treinador o código QR ou a ligação e as tuas aulas aparecem aqui.',
   },
-  join: { en: 'Join a coach', es: 'Unirme a un entrenador', pt: 'Juntar-me a um treinador' },
 });

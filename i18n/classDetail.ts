@@ -9,7 +9,6 @@ export const classWords = phrases({
     es: 'Jugadores · {{taken}} de {{capacity}}',
     pt: 'Jogadores · {{taken}} de {{capacity}}',
   },
-  addPlayers: { en: 'Add players', es: 'Añadir jugadores', pt: 'Adicionar jogadores' },
   guest: { en: 'This date only', es: 'Solo este día', pt: 'Só neste dia' },
   due: { en: 'Due for evaluation', es: 'Toca evaluar', pt: 'Por avaliar' },
   asksForSpot: { en: '{{name}} asks for a spot.', es: '{{name}} pide una plaza.', pt: '{{name}} pede um lugar.' },
@@ -25,7 +24,6 @@ export const classWords = phrases({
     es: 'La serie termina aquí. Sus fechas solo se pueden restaurar de una en una.',
     pt: 'A série termina aqui. As datas só podem ser repostas uma a uma.',
   },
-  reason: { en: 'Reason', es: 'Motivo', pt: 'Motivo' },
   reasonHint: {
     en: 'Optional. The players are told, and see it.',
     es: 'Opcional. Los jugadores reciben un aviso y lo ven.',

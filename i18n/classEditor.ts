@@ -4,7 +4,6 @@ export const editorWords = phrases({
   edit: { en: 'Edit class', es: 'Editar clase', pt: 'Editar aula' },
   title: { en: 'Title', es: 'Título', pt: 'Título' },
   titleExample: { en: 'Such as “Net play”', es: 'Por ejemplo, «Juego de red»', pt: 'Por exemplo, «Jogo de rede»' },
-  date: { en: 'Date', es: 'Fecha', pt: 'Data' },
   time: { en: 'Start time', es: 'Hora de inicio', pt: 'Hora de início' },
   duration: { en: 'Duration', es: 'Duración', pt: 'Duração' },
   capacity: { en: 'Capacity', es: 'Plazas', pt: 'Lugares' },
@@ -34,7 +33,6 @@ export const editorWords = phrases({
     es: 'Se repite a las {{time}} en {{zone}}, la zona horaria de tu cuenta.',
     pt: 'Repete-se às {{time}} em {{zone}}, o fuso horário da tua conta.',
   },
-  search: { en: 'Search players', es: 'Buscar jugadores', pt: 'Procurar jogadores' },
   suggestedFor: { en: 'Suggested for {{level}}', es: 'Sugeridos para {{level}}', pt: 'Sugeridos para {{level}}' },
   noMatch: { en: 'Nobody else by that name.', es: 'Nadie más con ese nombre.', pt: 'Mais ninguém com esse nome.' },
   noRoster: {

@@ -30,7 +30,6 @@ export const closureWords = phrases({
   where: { en: 'Where', es: 'Dónde', pt: 'Onde' },
   everywhere: { en: 'Everywhere', es: 'En todas partes', pt: 'Em todo o lado' },
   formerClub: { en: 'A former club', es: 'Un club anterior', pt: 'Um clube anterior' },
-  reason: { en: 'Reason', es: 'Motivo', pt: 'Motivo' },
   reasonHint: {
     en: 'Optional. Players see it.',
     es: 'Opcional. Los jugadores lo ven.',

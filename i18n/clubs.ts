@@ -144,9 +144,6 @@ export const bookingWords = phrases({
     es: 'Toca un hueco libre para crear una clase.',
     pt: 'Toca numa hora livre para criar uma aula.',
   },
-  previousDay: { en: 'Previous day', es: 'Día anterior', pt: 'Dia anterior' },
-  nextDay: { en: 'Next day', es: 'Día siguiente', pt: 'Dia seguinte' },
-  date: { en: 'Date', es: 'Fecha', pt: 'Data' },
   noCourtsBody: {
     en: 'The owner adds them on the club’s page.',
     es: 'El responsable las añade en la página del club.',

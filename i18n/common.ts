@@ -1,7 +1,6 @@
 import { phrases } from './translate';
 
 export const common = phrases({
-  add: { en: 'Add', es: 'Añadir', pt: 'Adicionar' },
   all: { en: 'All', es: 'Todos', pt: 'Todos' },
   back: { en: 'Back', es: 'Atrás', pt: 'Voltar' },
   cancel: { en: 'Cancel', es: 'Cancelar', pt: 'Cancelar' },
@@ -12,9 +11,10 @@ export const common = phrases({
   copy: { en: 'Copy', es: 'Copiar', pt: 'Copiar' },
   share: { en: 'Share', es: 'Compartir', pt: 'Partilhar' },
   name: { en: 'Name', es: 'Nombre', pt: 'Nome' },
+  date: { en: 'Date', es: 'Fecha', pt: 'Data' },
+  reason: { en: 'Reason', es: 'Motivo', pt: 'Motivo' },
   delete: { en: 'Delete', es: 'Eliminar', pt: 'Eliminar' },
   done: { en: 'Done', es: 'Hecho', pt: 'Concluir' },
-  edit: { en: 'Edit', es: 'Editar', pt: 'Editar' },
   none: { en: 'None', es: 'Ninguno', pt: 'Nenhum' },
   remove: { en: 'Remove', es: 'Quitar', pt: 'Remover' },
   retry: { en: 'Retry', es: 'Reintentar', pt: 'Tentar de novo' },

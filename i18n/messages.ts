@@ -126,7 +126,6 @@ export const moderationWords = phrases({
   report: { en: 'Report', es: 'Denunciar', pt: 'Denunciar' },
   reportNamed: { en: 'Report {{name}}', es: 'Denunciar a {{name}}', pt: 'Denunciar {{name}}' },
   whichMessage: { en: 'Which message?', es: '¿Qué mensaje?', pt: 'Qual mensagem?' },
-  reason: { en: 'Reason', es: 'Motivo', pt: 'Motivo' },
   details: { en: 'Details (optional)', es: 'Detalles (opcional)', pt: 'Detalhes (opcional)' },
   alsoBlock: { en: 'Also block them', es: 'Bloquear también', pt: 'Bloquear também' },
   reportHint: {

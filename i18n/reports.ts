@@ -2,8 +2,6 @@ import { phrases } from './translate';
 
 export const reportWords = phrases({
   title: { en: 'Month at a glance', es: 'Resumen del mes', pt: 'Resumo do mês' },
-  previousMonth: { en: 'Previous month', es: 'Mes anterior', pt: 'Mês anterior' },
-  nextMonth: { en: 'Next month', es: 'Mes siguiente', pt: 'Mês seguinte' },
   hours: { en: 'Hours', es: 'Horas', pt: 'Horas' },
   classes: { en: 'Classes', es: 'Clases', pt: 'Aulas' },
   total: { en: 'Total', es: 'Total', pt: 'Total' },

@@ -16,6 +16,7 @@ import { useNow } from '../../hooks/useNow';
 import { useT } from '../../hooks/useT';
 import { useMyUpcomingClasses, useThisWeeksClasses } from '../../hooks/useUpcomingClasses';
 import { calendarWords, homeWords, inThisPeriod } from '../../i18n/calendar';
+import { joinWords } from '../../i18n/joining';
 
 export function HomeScreen(): ReactNode {
   const t = useT();
@@ -29,8 +30,8 @@ export function HomeScreen(): ReactNode {
   if (me.coachIds.length === 0) {
     return (
       <TabScreen title={title}>
-        <Blank icon="qr-code-outline" title={t(homeWords.noCoach)} body={t(homeWords.noCoachBody)}>
-          <Button kind="lime" label={t(homeWords.join)} onPress={() => navigation.navigate('Join')} />
+        <Blank icon="qr-code-outline" title={t(joinWords.noCoachTitle)} body={t(homeWords.noCoachBody)}>
+          <Button kind="lime" label={t(joinWords.joinCoach)} onPress={() => navigation.navigate('Join')} />
         </Blank>
       </TabScreen>
     );

@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { useT } from '../../hooks/useT';
 import { billingWords as words } from '../../i18n/billing';
 import { common } from '../../i18n/common';
+import { playerWords } from '../../i18n/players';
 import { REMINDER_TOPICS, type BillingSettings, type ReminderTopic } from '../../types/billing';
 import { owedLabel, standingLabel } from '../../utils/billingLabels';
 import { dotted } from '../../utils/labels';
@@ -59,7 +60,7 @@ export function BalanceLists({ settings }: { settings: BillingSettings }): React
               title={t(topic === 'owed' ? words.nobodyOwes : words.noPackLow)}
               body={t(words.emptyBody)}
             >
-              <Button label={t(words.showAll)} onPress={() => setTopic(null)} />
+              <Button label={t(playerWords.showAll)} onPress={() => setTopic(null)} />
             </Blank>
           ) : (
             <>

@@ -9,6 +9,7 @@ import {
 import { useT } from '../../hooks/useT';
 import { billingWords, planNames } from '../../i18n/billing';
 import { billingFormWords as words, planHints } from '../../i18n/billingForms';
+import { common } from '../../i18n/common';
 import { BILLING_LIMITS, PLANS } from '../../types/billing';
 import { SwitchRow } from '../ui/ChoiceRows';
 import { PickOne } from '../ui/Choices';
@@ -80,7 +81,7 @@ export function MoneySheet({ kind, ...props }: LedgerFormProps & { kind: 'paymen
         {...form.bind('amount')}
         onSubmitEditing={form.submit}
       />
-      <PastDateBox label={t(words.date)} {...form.bind('date')} />
+      <PastDateBox label={t(common.date)} {...form.bind('date')} />
       <TextBox label={t(words.note)} hint={t(words.noteHint)} {...form.bind('note')} onSubmitEditing={form.submit} />
     </FormSheet>
   );

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useScopeOptions } from '../../hooks/useSeriesQuestions';
 import { useT } from '../../hooks/useT';
 import { classWords as words } from '../../i18n/classDetail';
+import { common } from '../../i18n/common';
 import type { Session } from '../../types/classes';
 import { dotted } from '../../utils/labels';
 import { PickOne } from '../ui/Choices';
@@ -34,7 +35,7 @@ export function CancelClassSheet({ session, onClose }: { session: Session; onClo
           {...form.bind('scope')}
         />
       )}
-      <TextBox label={t(words.reason)} hint={t(words.reasonHint)} multiline {...form.bind('reason')} />
+      <TextBox label={t(common.reason)} hint={t(words.reasonHint)} multiline {...form.bind('reason')} />
     </FormSheet>
   );
 }

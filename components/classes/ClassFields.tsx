@@ -6,6 +6,7 @@ import { useLevels, usePlayers } from '../../hooks/useRoster';
 import { useT } from '../../hooks/useT';
 import { classWords } from '../../i18n/classDetail';
 import { editorWords as words } from '../../i18n/classEditor';
+import { common } from '../../i18n/common';
 import type { ClassDraft } from '../../types/classDraft';
 import { CLASS_LIMITS } from '../../types/classes';
 import { FindTimeButton } from '../availability/FindTimeButton';
@@ -42,7 +43,7 @@ export function ClassFields({ form, sessionId }: { form: Form<ClassDraft>; sessi
         {...form.bind('title')}
       />
       <Line top>
-        <WhenBox mode="date" grow label={t(words.date)} {...form.bind('date')} />
+        <WhenBox mode="date" grow label={t(common.date)} {...form.bind('date')} />
         <WhenBox mode="time" grow label={t(words.time)} {...form.bind('time')} />
       </Line>
       <RowPanel>

@@ -10,6 +10,7 @@ import { useLevelOf, useParticipants } from '../../hooks/useRoster';
 import { useT } from '../../hooks/useT';
 import { classWords as words } from '../../i18n/classDetail';
 import { sideNames } from '../../i18n/common';
+import { playerWords } from '../../i18n/players';
 import { corner } from '../../theme/tokens';
 import type { Session } from '../../types/classes';
 import type { Player } from '../../types/roster';
@@ -62,7 +63,9 @@ export function ClassParticipants({ session, onAdd }: { session: Session; onAdd?
   return (
     <Section
       title={t(words.players, { taken: session.playerIds.length, capacity: session.capacity })}
-      action={onAdd && freeSeats(session) > 0 && <Button kind="link" label={t(words.addPlayers)} onPress={onAdd} />}
+      action={
+        onAdd && freeSeats(session) > 0 && <Button kind="link" label={t(playerWords.addPlayers)} onPress={onAdd} />
+      }
     >
       <Loaded live={participants} compact>
         {(players) => players.length > 0 && <RowPanel>{players.map(renderPlayer)}</RowPanel>}

@@ -7,6 +7,7 @@ import { useLevelOf } from '../../hooks/useRoster';
 import { useT } from '../../hooks/useT';
 import { editorWords as words, sideCounts } from '../../i18n/classEditor';
 import { common, sideNames } from '../../i18n/common';
+import { playerWords } from '../../i18n/players';
 import { SIDES, type Span } from '../../types/basics';
 import type { ClassDraft } from '../../types/classDraft';
 import { CLASS_LIMITS } from '../../types/classes';
@@ -82,7 +83,7 @@ export function ParticipantPicker({ form, roster, levels, span, sessionId }: Par
         others.length > 0 && (
           <>
             <SearchBox
-              label={t(words.search)}
+              label={t(playerWords.search)}
               value={search}
               onChange={setSearch}
               onSubmit={() => search && offered[0] && toggle(offered[0])}

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { addDays } from '../../domain/time';
 import type { Binding } from '../../hooks/useForm';
 import { useT } from '../../hooks/useT';
-import { bookingWords as words } from '../../i18n/clubs';
+import { nextPeriod, previousPeriod } from '../../i18n/calendar';
+import { common } from '../../i18n/common';
 import { size } from '../../theme/tokens';
 import type { PlainDate } from '../../types/basics';
 import { IconButton } from '../ui/IconButton';
@@ -15,10 +16,10 @@ export function DayPicker({ shown, value, onChange }: Binding<string> & { shown:
   const t = useT();
   return (
     <Line style={styles.picker}>
-      <WhenBox grow mode="date" label={t(words.date)} value={value} onChange={onChange} />
+      <WhenBox grow mode="date" label={t(common.date)} value={value} onChange={onChange} />
       <Line style={styles.arrows}>
-        <IconButton icon="chevron-back" label={t(words.previousDay)} onPress={() => onChange(addDays(shown, -1))} />
-        <IconButton icon="chevron-forward" label={t(words.nextDay)} onPress={() => onChange(addDays(shown, 1))} />
+        <IconButton icon="chevron-back" label={t(previousPeriod.day)} onPress={() => onChange(addDays(shown, -1))} />
+        <IconButton icon="chevron-forward" label={t(nextPeriod.day)} onPress={() => onChange(addDays(shown, 1))} />
       </Line>
     </Line>
   );

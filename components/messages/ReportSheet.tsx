@@ -39,7 +39,7 @@ export function ReportSheet({ threadId, partner, messages, block, onClose }: Rep
       onClose={onClose}
     >
       <PickOne
-        label={t(words.reason)}
+        label={t(common.reason)}
         options={REPORT_REASONS.map((value) => ({ value, label: t(reportReasons[value]) }))}
         {...form.bind('reason')}
       />

@@ -3,7 +3,7 @@ import { addMonths } from '../../domain/time';
 import type { Binding } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useT } from '../../hooks/useT';
-import { reportWords } from '../../i18n/reports';
+import { nextPeriod, previousPeriod } from '../../i18n/calendar';
 import type { PlainDate } from '../../types/basics';
 import { IconButton } from '../ui/IconButton';
 import { Line } from '../ui/Stack';
@@ -17,16 +17,8 @@ export function MonthStepper({ value, onChange }: Binding<PlainDate>): ReactNode
       <Txt kind="title" aria-live="polite" grow>
         {format.month(value)}
       </Txt>
-      <IconButton
-        icon="chevron-back"
-        label={t(reportWords.previousMonth)}
-        onPress={() => onChange(addMonths(value, -1))}
-      />
-      <IconButton
-        icon="chevron-forward"
-        label={t(reportWords.nextMonth)}
-        onPress={() => onChange(addMonths(value, 1))}
-      />
+      <IconButton icon="chevron-back" label={t(previousPeriod.month)} onPress={() => onChange(addMonths(value, -1))} />
+      <IconButton icon="chevron-forward" label={t(nextPeriod.month)} onPress={() => onChange(addMonths(value, 1))} />
     </Line>
   );
 }
