@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { DEV_PROJECT } from '../../dev/addresses';
 import { latestMessageReports, latestThreads, wholeThread } from '../../domain/queries/messages';
+import { newMark } from '../../domain/sessions';
 import { inThread, threadIdOf } from '../../domain/threads';
 import { addDays, dateOf } from '../../domain/time';
 import { digest } from '../../functions/src/core/secrets';
@@ -13,6 +14,7 @@ import { HOUR, MINUTE } from '../../types/basics';
 import { callHere, contextHere } from '../support/inProcess';
 import { addBlock, addThread } from '../support/messages';
 import { addDevice, noticesOf, pushesTo, pushTo } from '../support/notices';
+import { invitationsTo } from '../support/seats';
 import { eventually, mailsTo } from '../support/server';
 import {
   addCoach,
@@ -22,6 +24,7 @@ import {
   addStudent,
   db,
   freshId,
+  inDays,
   MADRID,
   put,
   setClock,
@@ -85,6 +88,21 @@ describe('who reaches whom', () => {
       expect(await open(insider, child)).toMatchObject({ viaCoachIds: [coach.id] });
       expect(await open(child, insider)).toMatchObject({ viaCoachIds: [coach.id] });
     }
+  });
+
+  test('taking an offered seat opens no child until the coach has seen the player come, and archiving ends it', async () => {
+    await setClock(inDays(0, '12:00'));
+    const [{ account: child }, session] = await Promise.all([addStudent(coach, CHILD), addSession(coach)]);
+    await callHere(coach, 'sendInvitations', { sessionId: session.id, playerIds: [entry.id] });
+    await callHere(ana, 'answerInvitation', { invitationId: (await invitationsTo(session))[0].id, accept: true });
+    expect(await find(ana, child)).toBeNull();
+
+    await setClock(session.end);
+    await put('marks', newMark(session, entry.id, 'present', session.end));
+    expect(await find(ana, child)).toMatchObject({ username: child.username });
+
+    await callHere(coach, 'archivePlayer', { playerId: entry.id, archived: true });
+    expect(await find(ana, child)).toBeNull();
   });
 
   test('nobody reaches an account that waits for consent, or one that has blocked them', async () => {
