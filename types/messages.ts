@@ -3,6 +3,7 @@ import type { Account } from './accounts';
 import type { Instant, Purged } from './basics';
 import { callable } from './contract';
 import { field } from './fields';
+import { credential } from './signUp';
 
 export const MESSAGE_LIMITS = {
   text: 4000,
@@ -98,10 +99,7 @@ export interface MessagesRecords {
 }
 
 /** " @Ana " means "ana". */
-export const typedUsername = field
-  .name()
-  .lowercase()
-  .transform((value: unknown) => (typeof value === 'string' ? value.replace(/^@/, '') : value));
+export const typedUsername = credential.handle();
 
 export const groupMessageSchema = object({ sessionId: field.id(), text: field.name(MESSAGE_LIMITS.text) });
 

@@ -1,6 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { isSameMailbox } from '../../../domain/applicants';
+import { dialable } from '../../../domain/players';
 import { accountMailWords } from '../../../i18n/accountMail';
 import { accountRefusals } from '../../../i18n/accountRefusals';
 import { refusals } from '../../../i18n/problems';
@@ -61,7 +62,7 @@ const consentCheck = (call: AccountCall): Check => ({
 function phoneCheck(call: AccountCall): Check {
   const { me, sms } = call;
   if (!sms || me.status !== 'active') throw refusal(refusals, 'notAllowed');
-  const phone = parsePhoneNumberFromString(me.phone.replace(/^00/, '+'));
+  const phone = parsePhoneNumberFromString(dialable(me.phone));
   if (!phone?.isValid()) throw refusal(accountRefusals, 'phoneIncomplete');
 
   const target: CodeTarget = { purpose: 'phone', userId: me.id, to: phone.number };
