@@ -1,6 +1,7 @@
 import { newClassWish, newRequest, spotWish } from '../../domain/classRequests';
 import { coachSessions } from '../../domain/queries/classes';
 import { daySpan, timeOf } from '../../domain/time';
+import { addClub, onCourt } from '../support/clubs';
 import { callHere, contextHere } from '../support/inProcess';
 import { noticeTo } from '../support/notices';
 import { callAs, runJobs } from '../support/server';
@@ -230,4 +231,17 @@ test("nobody reaches another's entry, class or request", async () => {
         await outcome(callHere(account, name, { ...ids, start: monday('11:00'), durationMin: 60 })),
       ]).toEqual([name, 'notFound']);
   expect(await outcome(askSpot(await addSession(otherCoach, { start: monday('18:00') })))).toBe('notFound');
+});
+
+test('a suggested time can still be accepted when its court, or its club, has gone', async () => {
+  const club = await addClub(coach);
+  async function placeAfter(time, place, change) {
+    const offer = { ...(await askAt(monday('09:00'))), start: monday(time) };
+    await callHere(coach, 'suggestTime', { ...offer, place });
+    await callHere(coach, change, place);
+    const { sessionId } = await callHere(ana, 'acceptSuggestion', offer);
+    return (await db.get('sessions', sessionId)).place;
+  }
+  expect(await placeAfter('10:00', onCourt(club, 1), 'removeCourt')).toMatchObject({ clubId: club.id, courtId: null });
+  expect(await placeAfter('11:00', onCourt(club, 2), 'closeClub')).toBeNull();
 });

@@ -7,7 +7,7 @@ import type { ClassRequest } from '../../../types/availability';
 import type { PlaceChoice, Session } from '../../../types/classes';
 import { refusal } from '../../../types/contract';
 import { created, saveSessions, takeSeat, withoutClashes } from '../classes/booking';
-import { resolvePlace } from '../clubs/places';
+import { resolvePlace, standingChoice } from '../clubs/places';
 import type { Tx } from '../core/context';
 import { needMine } from '../core/mine';
 import { newId } from '../core/store';
@@ -75,7 +75,8 @@ export const acceptSuggestion: Calls['acceptSuggestion'] = ({ requestId, start }
     const request = await needMine(tx, 'classRequests', requestId, me);
     const { coach } = await needMyEntry(tx, me, request.playerId);
     if (request.counterStart !== start) throw refusal(requestRefusals, 'suggestionChanged');
-    return accept(tx, 'countered', { request, coach, place: request.counterPlace, caller: me });
+    const place = await standingChoice(tx, coach.id, request.counterPlace);
+    return accept(tx, 'countered', { request, coach, place, caller: me });
   });
 
 export const suggestTime: Calls['suggestTime'] = ({ requestId, start, place }, { me, transact }) =>

@@ -26,6 +26,14 @@ export async function resolvePlace(db: Reader, coachId: string, choice: PlaceCho
   return placeAt(club, court);
 }
 
+/** What is left of a choice made earlier: no court if that has gone, and no place if the club or its coach has. */
+export async function standingChoice(db: Reader, coachId: string, choice: PlaceChoice): Promise<PlaceChoice> {
+  if (!choice) return null;
+  const club = await db.get('clubs', choice.clubId);
+  if (!club?.coachIds.includes(coachId)) return null;
+  return courtIn(club, choice.courtId)?.retired === false ? choice : { ...choice, courtId: null };
+}
+
 /** A past class keeps its place when its coach leaves the club. Moving it must not book a court there again. */
 export const refuseFormerCoaches: Listeners['sessionsChanged'] = async ({ changes }, tx) => {
   const moved = changes
