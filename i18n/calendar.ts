@@ -62,6 +62,6 @@ export const homeWords = phrases({
   noCoachBody: {
     en: 'Ask your coach for their QR code or link, and your classes will show here.',
     es: 'Pide a tu entrenador su código QR o su enlace y tus clases aparecerán aquí.',
-    pt: 'Pede ao teu treinador o código QR ou a ligação e as tuas aulas aparecem aqui.',
+    pt: 'Pede ao teu treinador o código QR ou o link e as tuas aulas aparecem aqui.',
   },
 });

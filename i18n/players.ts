@@ -57,8 +57,8 @@ export const playerWords = phrases({
 });
 
 export const detailNames = phrases({
-  email: { en: 'Email', es: 'Correo electrónico', pt: 'E-mail' },
-  phone: { en: 'Phone', es: 'Teléfono', pt: 'Telemóvel' },
+  email: { en: 'Email', es: 'Correo electrónico', pt: 'Email' },
+  phone: { en: 'Phone', es: 'Teléfono', pt: 'Telefone' },
   birthDate: { en: 'Birth date', es: 'Fecha de nacimiento', pt: 'Data de nascimento' },
   level: { en: 'Level', es: 'Nivel', pt: 'Nível' },
   side: { en: 'Side', es: 'Lado', pt: 'Lado' },
@@ -71,14 +71,14 @@ export const playerProfileWords = phrases({
   noSide: { en: 'Not set', es: 'Sin definir', pt: 'Por definir' },
   attendance: { en: '{{percent}}% attendance', es: '{{percent}}% de asistencia', pt: '{{percent}}% de presenças' },
   contact: { en: 'Contact and notifications', es: 'Contacto y notificaciones', pt: 'Contacto e notificações' },
-  addContact: { en: 'Add a phone or email', es: 'Añadir teléfono o correo', pt: 'Adicionar telemóvel ou e-mail' },
+  addContact: { en: 'Add a phone or email', es: 'Añadir teléfono o correo', pt: 'Adicionar telefone ou email' },
   call: { en: 'Call', es: 'Llamar', pt: 'Ligar' },
   whatsApp: { en: 'Write on WhatsApp', es: 'Escribir por WhatsApp', pt: 'Escrever no WhatsApp' },
-  sendEmail: { en: 'Send an email', es: 'Enviar un correo', pt: 'Enviar um e-mail' },
+  sendEmail: { en: 'Send an email', es: 'Enviar un correo', pt: 'Enviar um email' },
   age: { en: '{{age}} years old', es: '{{age}} años', pt: '{{age}} anos' },
-  notifyEmail: { en: 'Email notifications', es: 'Avisos por correo', pt: 'Avisos por e-mail' },
+  notifyEmail: { en: 'Email notifications', es: 'Avisos por correo', pt: 'Avisos por email' },
   notifyPush: { en: 'Push notifications', es: 'Notificaciones push', pt: 'Notificações push' },
-  needsEmail: { en: 'Needs an email address', es: 'Necesita un correo', pt: 'Precisa de um e-mail' },
+  needsEmail: { en: 'Needs an email address', es: 'Necesita un correo', pt: 'Precisa de um email' },
   needsAccount: {
     en: 'Needs a Canasto account',
     es: 'Necesita una cuenta de Canasto',
