@@ -101,7 +101,8 @@ for (const [hand, drag, device, speed] of [
     await press(page, 'Save');
     await expect(text(page, 'Both go back')).toBeVisible();
 
-    const board = boardFromText((await db.find(exercisesOf(coach.id)))[0].board);
+    const [stored] = await db.find(exercisesOf(coach.id));
+    const board = boardFromText(stored.board);
     expect(board.steps.map(({ paths }) => paths)).toMatchObject([
       [
         { itemId: 'ball1', order: 1, points: [{ y: 20 }, at(5.5, 17.5)] },
@@ -112,6 +113,7 @@ for (const [hand, drag, device, speed] of [
       [{ itemId: 'C', points: [{ x: expect.closeTo(1, 0) }, at(4, 8.5)] }],
     ]);
 
+    await expect(page).toHaveURL(new RegExp(stored.id));
     await page.reload();
     await expectPlaces(page, { A: at(2.5, 13), C: at(2.5, 2), D: at(6, 5), ball1: at(2.5, 2.75) });
     await choose(page, `${speed}×`);
