@@ -1,5 +1,8 @@
 import { useState } from 'react';
 import { object } from 'yup';
+import { useStore } from 'zustand';
+import { joinPath } from '../domain/appPaths';
+import { heldLinkStore } from '../services/heldLink';
 import { savePreferences } from '../services/preferences';
 import { sendPasswordReset, sendUsernameReminder, signIn, type Credentials } from '../services/signIn';
 import type { Language } from '../types/basics';
@@ -11,6 +14,9 @@ const signInSchema = object({ identifier: credential.handle(), password: credent
 
 export const useSignInForm = (): Form<Credentials> =>
   useForm({ initialValues: { identifier: '', password: '' }, schema: signInSchema, onSubmit: signIn });
+
+/** Whether a join link is waiting for this person to sign in. */
+export const useIsInvited = (): boolean => useStore(heldLinkStore, ({ path = '' }) => path.startsWith(joinPath('')));
 
 const recoverySchema = object({ email: credential.email() });
 const SENDERS = { password: sendPasswordReset, username: sendUsernameReminder };

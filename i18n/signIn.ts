@@ -5,6 +5,11 @@ export const signInWords = phrases({
   identifier: { en: 'Email or username', es: 'Correo o nombre de usuario', pt: 'Email ou nome de utilizador' },
   password: { en: 'Password', es: 'Contraseña', pt: 'Palavra-passe' },
   email: { en: 'Email', es: 'Correo', pt: 'Email' },
+  invited: {
+    en: 'You have an invitation. Sign up or sign in to open it.',
+    es: 'Tienes una invitación. Regístrate o inicia sesión para abrirla.',
+    pt: 'Tens um convite. Regista-te ou inicia sessão para o abrires.',
+  },
   welcome: { en: 'Welcome', es: 'Te damos la bienvenida', pt: 'Boas-vindas' },
   show: { en: 'Show', es: 'Mostrar', pt: 'Mostrar' },
   hide: { en: 'Hide', es: 'Ocultar', pt: 'Ocultar' },
@@ -20,7 +25,7 @@ export const signInWords = phrases({
   passwordHelp: {
     en: 'Enter the address you signed up with, and we will send you a link to choose a new password.',
     es: 'Escribe la dirección con la que te registraste y te enviaremos un enlace para elegir otra contraseña.',
-    pt: 'Escreve o endereço com que te registaste e enviamos-te uma ligação para escolheres outra palavra-passe.',
+    pt: 'Escreve o endereço com que te registaste e enviamos-te um link para escolheres outra palavra-passe.',
   },
   usernameHelp: {
     en: 'Enter the address you signed up with, and we will send you your username. You can also sign in with the address itself.',

@@ -7,10 +7,11 @@ import { WelcomePoster } from '../../components/accounts/WelcomePoster';
 import { Button } from '../../components/ui/Button';
 import { Segments } from '../../components/ui/Choices';
 import { FormFooter } from '../../components/ui/Forms';
+import { Note } from '../../components/ui/Note';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import type { SIGNED_OUT_PATHS } from '../../domain/appPaths';
-import { useDeviceLanguage, useSignInForm } from '../../hooks/useSignInForm';
+import { useDeviceLanguage, useIsInvited, useSignInForm } from '../../hooks/useSignInForm';
 import { useReopenedSignUp } from '../../hooks/useSignUp';
 import { useT } from '../../hooks/useT';
 import { useWide } from '../../hooks/useWide';
@@ -23,6 +24,7 @@ export function SignInScreen(): ReactNode {
   const navigation = useNavigation<NavigationProp<Record<keyof typeof SIGNED_OUT_PATHS, undefined>>>();
   const form = useSignInForm();
   const language = useDeviceLanguage();
+  const isInvited = useIsInvited();
   const password = useRef<TextInput>(null);
   const reopened = useReopenedSignUp();
 
@@ -39,6 +41,7 @@ export function SignInScreen(): ReactNode {
       ) : (
         <WelcomePoster />
       )}
+      {isInvited && <Note tone="success" icon="mail-open-outline" text={t(words.invited)} />}
       <EmailBox
         label={t(words.identifier)}
         {...form.bind('identifier')}

@@ -50,8 +50,9 @@ function CoachJoinCard({ token, offer }: { token: string; offer: Exclude<JoinOff
   const joining = useCall('joinCoach', {
     inline: true,
     onDone({ waiting }) {
-      if (!waiting) toast(t(words.joined, { name }));
-      showCoaches();
+      if (waiting) return showCoaches();
+      toast(t(words.joined, { name }));
+      navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
     },
   });
   return (

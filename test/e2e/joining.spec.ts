@@ -38,7 +38,7 @@ test("a player scans the coach's QR code, is merged with their older entry, and 
   await expect(button(ana, 'Join Carla Ruiz')).toBeVisible();
   await inspect(ana, 'join-confirm');
   await press(ana, 'Join Carla Ruiz');
-  await expect(button(ana, 'Leave Carla Ruiz')).toBeVisible();
+  await expect(text(ana, 'No class booked')).toBeVisible();
 
   await press(carla, 'Revoke link');
   await press(carla.getByRole('dialog', { name: 'Revoke link' }), 'Revoke link');
@@ -51,7 +51,7 @@ test("a player scans the coach's QR code, is merged with their older entry, and 
   await expect(text(carla, 'Patient lob')).toBeVisible();
   expect(await db.find(playersOf(coach.id))).toMatchObject([{ id: older.id, userId: account.id }]);
 
-  await ana.reload();
+  await ana.goto('/coaches');
   await expect(button(ana, 'Leave Carla Ruiz')).toBeVisible();
   await press(ana, 'Join a coach');
   await enter(ana, code.toLowerCase());

@@ -78,6 +78,7 @@ test('a join link outlasts a child’s sign-up and their guardian’s consent, w
   const link = await callAs(await addCoach(), 'issueJoinLink');
   const [email, mistyped, guardian] = [freshEmail(), freshEmail(), freshEmail()];
   const page = await open(null, `/join/${link.id}`);
+  await expect(text(page, 'You have an invitation')).toBeVisible();
   await signUp(page, { email, birthDate: bornYearsAgo(12), guardian: mistyped });
   await enterCode(page, email);
   await expect(text(page, 'Waiting for your guardian')).toBeVisible();
