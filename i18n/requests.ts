@@ -45,14 +45,19 @@ export const requestWords = phrases({
   myLevel: { en: 'My level only', es: 'Solo mi nivel', pt: 'Só o meu nível' },
   seatsLeft: {
     en: { one: '1 seat left', other: '{{count}} seats left' },
-    es: { one: '1 plaza', other: '{{count}} plazas' },
-    pt: { one: '1 lugar', other: '{{count}} lugares' },
+    es: { one: '1 plaza libre', other: '{{count}} plazas libres' },
+    pt: { one: '1 lugar livre', other: '{{count}} lugares livres' },
   },
   noFreeTime: { en: 'No free time', es: 'No hay huecos', pt: 'Sem horas livres' },
   noFreeTimeBody: {
     en: 'Your coach has nothing free of this length in the next four weeks. Try a shorter class, or join one.',
     es: 'Tu entrenador no tiene huecos de esta duración en las próximas cuatro semanas. Prueba con menos tiempo o únete a una clase.',
     pt: 'O teu treinador não tem vagas com esta duração nas próximas quatro semanas. Tenta uma aula mais curta ou entra numa.',
+  },
+  noTimeAtAllBody: {
+    en: 'Your coach has no hours open to requests in the next four weeks. Ask them for a time, or join a class.',
+    es: 'Tu entrenador no tiene horas abiertas a solicitudes en las próximas cuatro semanas. Pídele hora o únete a una clase.',
+    pt: 'O teu treinador não tem horas abertas a pedidos nas próximas quatro semanas. Pede-lhe uma hora ou entra numa aula.',
   },
   noOwnFreeTime: {
     en: 'Your working hours leave nothing of this length in the next four weeks.',
@@ -69,7 +74,7 @@ export const requestWords = phrases({
   noCoachBody: {
     en: 'Ask your coach for their link or QR code.',
     es: 'Pide a tu entrenador su enlace o su código QR.',
-    pt: 'Pede ao teu treinador a ligação ou o código QR.',
+    pt: 'Pede ao teu treinador o link ou o código QR.',
   },
   joinCoach: { en: 'Join a coach', es: 'Unirme a un entrenador', pt: 'Juntar-me a um treinador' },
 });

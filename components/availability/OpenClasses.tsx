@@ -8,7 +8,6 @@ import { requestWords as words } from '../../i18n/requests';
 import type { OpenClass } from '../../types/availability';
 import { MINUTE } from '../../types/basics';
 import { dotted } from '../../utils/labels';
-import { Badge } from '../ui/Badge';
 import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -35,13 +34,12 @@ export function OpenClasses({ classes, onPick }: { classes: OpenClass[]; onPick(
   function renderClass({ id, title, start, end, levelName, place, freeSeats }: OpenClass): ReactNode {
     const durationMin = (end - start) / MINUTE;
     const isAsked = requests.some(({ sessionId, status }) => sessionId === id && status === 'pending');
-    const seats = <Badge tone="success" label={t(words.seatsLeft, { count: freeSeats })} />;
     return (
       <Row
         key={id}
         title={`${format.day(start)}, ${format.timeRange({ start, end })}`}
-        subtitle={dotted(title, levelName, place)}
-        trailing={isAsked ? <RequestBadge status="pending" /> : seats}
+        subtitle={dotted(title, levelName, t(words.seatsLeft, { count: freeSeats }), place)}
+        trailing={isAsked && <RequestBadge status="pending" />}
         onPress={isAsked ? undefined : () => onPick({ sessionId: id, title, start, durationMin })}
       />
     );

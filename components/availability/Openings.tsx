@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { toast } from '../../context/feedback';
 import { slotsIn } from '../../domain/freeTime';
@@ -6,10 +7,14 @@ import { useAnswer } from '../../hooks/useCall';
 import { useFormat } from '../../hooks/useFormat';
 import { useRequestForm, type Picked } from '../../hooks/useRequestActions';
 import { useT } from '../../hooks/useT';
+import { classWords } from '../../i18n/classDetail';
 import { requestWords as words } from '../../i18n/requests';
+import { waitingWords } from '../../i18n/waitingList';
 import { REQUEST_DURATIONS } from '../../types/availability';
 import type { CoachLink } from '../../types/roster';
+import { MessageButton } from '../messages/MessageButton';
 import { Blank } from '../ui/Blank';
+import { Button } from '../ui/Button';
 import { PickOne, Segments } from '../ui/Choices';
 import { FormSheet } from '../ui/Forms';
 import { Loaded } from '../ui/Loaded';
@@ -28,6 +33,7 @@ interface OpeningsProps {
 export function Openings({ coach, onSent }: OpeningsProps): ReactNode {
   const t = useT();
   const format = useFormat();
+  const navigation = useNavigation();
   const openings = useAnswer('classOpenings', { playerId: coach.id });
   const [wantsSpot, setWantsSpot] = useState(false);
   const [durationMin, setDurationMin] = useState(USUAL_CLASS.durationMin);
@@ -59,7 +65,19 @@ export function Openings({ coach, onSent }: OpeningsProps): ReactNode {
       <Loaded live={openings}>
         {({ free, classes }) =>
           wantsSpot ? (
-            <OpenClasses classes={classes} onPick={setPicked} />
+            <>
+              <OpenClasses classes={classes} onPick={setPicked} />
+              <Button
+                kind="outline"
+                icon="hourglass-outline"
+                label={t(waitingWords.title)}
+                onPress={() => navigation.navigate('WaitingList')}
+              />
+            </>
+          ) : REQUEST_DURATIONS.every((minutes) => slotsIn(free, minutes).length === 0) ? (
+            <Blank icon="time-outline" title={t(words.noFreeTime)} body={t(words.noTimeAtAllBody)}>
+              <MessageButton userId={coach.coachId} label={t(classWords.messageCoach)} />
+            </Blank>
           ) : (
             <>
               <PickOne label={t(words.duration)} options={durations} value={durationMin} onChange={setDurationMin} />

@@ -189,3 +189,15 @@ test('a player paints their week and marks a day away, and the coach plans aroun
   await press(phone, 'Undo');
   await expect.poll(blocks).toHaveLength(1);
 });
+
+test('with nothing to request, a player is led to the waiting list and to their coach', async ({ open }) => {
+  const { account } = await addStudent(await addCoach());
+  const page = await open(account, '/request-class');
+  await radio(page, 'Join a class').click();
+  await press(page, 'Waiting list');
+  await expect(text(page, 'No full classes')).toBeVisible();
+  await press(page, 'Back');
+  await radio(page, 'Private class').click();
+  await press(page, 'Message coach');
+  await expect(text(page, 'Say hello')).toBeVisible();
+});
