@@ -27,6 +27,8 @@ export const levelWords = phrases({
     es: 'Pasar sus jugadores y clases a',
     pt: 'Passar os seus jogadores e aulas para',
   },
+  set: { en: 'Set level', es: 'Asignar nivel', pt: 'Atribuir nível' },
+  noneYet: { en: 'No level yet.', es: 'Aún sin nivel.', pt: 'Ainda sem nível.' },
   noLevel: { en: 'No level', es: 'Sin nivel', pt: 'Sem nível' },
   levelHasPlayers: {
     en: 'Its players need another level first.',

@@ -64,6 +64,9 @@ function Profile({ player }: { player: Player }): ReactNode {
           {player.userId ? <MessageButton userId={player.userId} /> : null}
         </Line>
       )}
+      {!player.archived && player.levelId === null && (
+        <Note icon="podium-outline" text={t(levelWords.noneYet)} action={{ label: t(levelWords.set), run: edit }} />
+      )}
       <ProfileProgress player={player} />
       <ContactCard player={player} onEdit={edit} />
       <GameNotes player={player} />
