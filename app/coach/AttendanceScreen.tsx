@@ -41,7 +41,7 @@ function Register({ session }: { session: Session }): ReactNode {
   const unmarked = session.playerIds.filter((id) => !isMarked(marks.get(id)));
   const heading = {
     title: t(words.title),
-    subtitle: dotted(session.title, format.dayTime(session.start)),
+    subtitle: dotted(format.dayTime(session.start), session.title),
     width: 'form' as const,
   };
   const openClass = (): void => navigation.navigate('ClassDetail', { sessionId: session.id }, { pop: true });

@@ -59,7 +59,7 @@ function Steps({ session, players }: { session: Session; players: [Player, ...Pl
         <ClassEvaluationStep
           key={player.id}
           {...{ player, players, skills, history }}
-          subtitle={dotted(session.title, format.dayTime(session.start))}
+          subtitle={dotted(format.dayTime(session.start), session.title)}
           evaluation={saved.find((one) => one.playerId === player.id) ?? newClassEvaluation(session, player.id)}
           evaluatedIds={saved.map((one) => one.playerId)}
           onStep={(id) => (id ? setPlayerId(id) : leave())}

@@ -47,7 +47,7 @@ function Ranking({ session }: { session: Session }): ReactNode {
   return (
     <Screen
       title={t(words.fill)}
-      subtitle={dotted(session.title, format.dayTime(session.start))}
+      subtitle={dotted(format.dayTime(session.start), session.title)}
       width="form"
       actions={<IconButton icon="options-outline" label={t(inviteRulesWords.title)} onPress={openRules} />}
       footer={canSend && <Sending sessionId={session.id} plan={plan} playerIds={chosen} />}
