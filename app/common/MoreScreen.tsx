@@ -1,7 +1,8 @@
 import { createElement, type ReactNode } from 'react';
+import { OperatorLinks } from '../../components/accounts/OperatorLinks';
+import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { TabScreen } from '../../components/shell/TabScreen';
 import { RowPanel, Section } from '../../components/ui/Panel';
-import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { useMe } from '../../context/account';
 import { grouped } from '../../domain/lists';
 import { useT } from '../../hooks/useT';
@@ -23,6 +24,7 @@ export function MoreScreen(): ReactNode {
           </Section>
         ))}
       <SignOutButton />
+      <OperatorLinks />
     </TabScreen>
   );
 }

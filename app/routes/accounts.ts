@@ -1,4 +1,4 @@
-import { AccountMenuRows, OperatorMenuRows } from '../../components/accounts/AccountMenuRows';
+import { AccountMenuRows } from '../../components/accounts/AccountMenuRows';
 import { LeavingRows } from '../../components/accounts/LeavingRows';
 import { ownProfileWords, ownSettingsWords, passwordWords } from '../../i18n/accountSettings';
 import { ChangePasswordScreen } from '../common/ChangePasswordScreen';
@@ -21,6 +21,5 @@ export const accountsArea: Area<AccountsParams> = {
   menu: [
     { group: 'data', row: () => LeavingRows },
     { group: 'account', row: () => AccountMenuRows },
-    { group: 'account', row: () => OperatorMenuRows },
   ],
 };

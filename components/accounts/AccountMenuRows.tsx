@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '../../context/account';
-import { useOperatorLinks } from '../../hooks/useOperatorLinks';
 import { useT } from '../../hooks/useT';
 import { ownProfileWords, ownSettingsWords, passwordWords } from '../../i18n/accountSettings';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 
 export function AccountMenuRows(): ReactNode {
@@ -28,24 +26,4 @@ export function AccountMenuRows(): ReactNode {
       <Row icon="key-outline" title={t(passwordWords.title)} onPress={() => navigation.navigate('ChangePassword')} />
     </>
   );
-}
-
-const PAGE_ICONS = {
-  termsUrl: 'document-text-outline',
-  privacyUrl: 'shield-checkmark-outline',
-  supportUrl: 'help-buoy-outline',
-} as const;
-
-export function OperatorMenuRows(): ReactNode {
-  return useOperatorLinks().map(({ page, label, open }) => (
-    <Row
-      key={page}
-      role="link"
-      icon={PAGE_ICONS[page]}
-      title={label}
-      chevron={false}
-      trailing={<Icon name="open-outline" size={18} tone="muted" />}
-      onPress={open}
-    />
-  ));
 }
