@@ -13,7 +13,7 @@ export const hoursWords = phrases({
   dayOff: { en: 'Day off', es: 'Día libre', pt: 'Folga' },
   from: { en: 'From', es: 'Desde', pt: 'Das' },
   to: { en: 'To', es: 'Hasta', pt: 'Às' },
-  addRange: { en: 'Add hours', es: 'Añadir tramo', pt: 'Juntar período' },
+  addRange: { en: 'Add hours', es: 'Añadir tramo', pt: 'Adicionar horas' },
   removeRange: { en: 'Remove these hours', es: 'Quitar este tramo', pt: 'Remover este período' },
   copy: { en: 'Copy to…', es: 'Copiar a…', pt: 'Copiar para…' },
   copyTitle: { en: 'Copy {{day}} to', es: '{{day}}: copiar a', pt: '{{day}}: copiar para' },

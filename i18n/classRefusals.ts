@@ -34,7 +34,7 @@ export const skippedClassNotice = phrases({
   title: {
     en: 'A class could not be scheduled',
     es: 'No se ha podido programar una clase',
-    pt: 'Não foi possível agendar uma aula',
+    pt: 'Não foi possível marcar uma aula',
   },
   body: {
     en: '{{title}} was skipped on {{when}}: you or the court are already booked.',

@@ -8,5 +8,5 @@ export const firstStepWords = phrases({
   levels: { en: 'Review your levels', es: 'Revisa tus niveles', pt: 'Revê os teus níveis' },
   players: { en: 'Add your players', es: 'Añade a tus jugadores', pt: 'Adiciona os teus jogadores' },
   hours: { en: 'Set your working hours', es: 'Define tu horario de trabajo', pt: 'Define o teu horário de trabalho' },
-  firstClass: { en: 'Schedule a class', es: 'Programa una clase', pt: 'Agenda uma aula' },
+  firstClass: { en: 'Schedule a class', es: 'Programa una clase', pt: 'Marca uma aula' },
 });

@@ -35,7 +35,7 @@ export const guardianWords = phrases({
   givenBody: {
     en: 'You have given your consent. Keep our email: its link lets you withdraw at any time, which closes the account at once.',
     es: 'Has dado tu consentimiento. Guarda nuestro correo: con su enlace puedes retirarlo cuando quieras, y la cuenta se cierra al instante.',
-    pt: 'Deste o teu consentimento. Guarda o nosso email: com a ligação podes retirá-lo quando quiseres, e a conta fecha de imediato.',
+    pt: 'Deste o teu consentimento. Guarda o nosso email: com o link podes retirá-lo quando quiseres, e a conta fecha de imediato.',
   },
   manage: { en: 'Review or withdraw', es: 'Revisar o retirar', pt: 'Rever ou retirar' },
   withdraw: { en: 'Withdraw consent', es: 'Retirar el consentimiento', pt: 'Retirar o consentimento' },

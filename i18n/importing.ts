@@ -18,7 +18,7 @@ export const importWords = phrases({
   startBody: {
     en: 'An Excel (.xlsx) or CSV file, as it is. You check everything before it is saved, and nobody is emailed.',
     es: 'Un archivo de Excel (.xlsx) o CSV, tal cual. Lo revisas todo antes de guardar y nadie recibe correos.',
-    pt: 'Um ficheiro Excel (.xlsx) ou CSV, tal como está. Revês tudo antes de guardar e ninguém recebe e-mails.',
+    pt: 'Um ficheiro Excel (.xlsx) ou CSV, tal como está. Revês tudo antes de guardar e ninguém recebe emails.',
   },
   chooseFile: { en: 'Choose a file', es: 'Elegir un archivo', pt: 'Escolher um ficheiro' },
   paste: { en: 'Or paste cells or names', es: 'O pega celdas o nombres', pt: 'Ou cola células ou nomes' },
@@ -103,7 +103,7 @@ export const importCauses = phrases<ImportCause>({
   email: {
     en: 'It is not an email address.',
     es: 'No es una dirección de correo.',
-    pt: 'Não é um endereço de e-mail.',
+    pt: 'Não é um endereço de email.',
   },
   phone: { en: 'It is not a phone number.', es: 'No es un número de teléfono.', pt: 'Não é um número de telefone.' },
   roundedPhone: {

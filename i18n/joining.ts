@@ -85,7 +85,7 @@ export const joinWords = phrases({
   shares: {
     en: 'Your coach sees your name, photo, email, phone, birth date and availability. You can leave at any time.',
     es: 'Tu entrenador verá tu nombre, foto, correo, teléfono, fecha de nacimiento y disponibilidad. Puedes dejarlo cuando quieras.',
-    pt: 'O teu treinador vê o teu nome, foto, e-mail, telemóvel, data de nascimento e disponibilidade. Podes sair quando quiseres.',
+    pt: 'O teu treinador vê o teu nome, foto, email, telefone, data de nascimento e disponibilidade. Podes sair quando quiseres.',
   },
   personal: {
     en: 'This is a personal link. Your classes show once your coach confirms that it is you.',

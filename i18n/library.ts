@@ -38,7 +38,7 @@ export const libraryWords = phrases({
   duplicated: { en: 'Exercise duplicated', es: 'Ejercicio duplicado', pt: 'Exercício duplicado' },
   deleted: { en: 'Exercise deleted', es: 'Ejercicio eliminado', pt: 'Exercício eliminado' },
   emptyTitle: {
-    en: 'Your drills, ready for court',
+    en: 'Your exercises, ready for court',
     es: 'Tus ejercicios, listos para la pista',
     pt: 'Os teus exercícios, prontos para o campo',
   },
@@ -48,7 +48,7 @@ export const libraryWords = phrases({
     pt: 'Desenha um exercício uma vez e reproduz em qualquer aula. Começa com doze que podes mudar ao teu gosto.',
   },
   addStarters: {
-    en: 'Add 12 starter drills',
+    en: 'Add 12 starter exercises',
     es: 'Añadir 12 ejercicios de inicio',
     pt: 'Adicionar 12 exercícios iniciais',
   },

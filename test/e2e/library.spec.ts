@@ -17,7 +17,7 @@ test('a coach starts a library, and finds, duplicates, edits and deletes an exer
   const page = await open(coach, '/library', DESKTOP);
   const rows = page.getByRole('button', { name: /Difficulty \d/ });
 
-  await press(page, 'Add 12 starter drills');
+  await press(page, 'Add 12 starter exercises');
   await expect(text(page, '12 exercises')).toBeVisible();
   await tick(page, '5');
   await expect(rows).toHaveCount(2);
@@ -75,9 +75,9 @@ test('a class picks and orders exercises, skips a deleted one, and plays them wi
   await page.reload();
   await press(page, 'Play Bandeja after a lob');
   await expect(button(page, 'Pause')).toBeVisible();
-for (const name of ['Step 1', 'Step 2']) await page.getByRole('radio', { name }).click();
-await expect(button(page, 'Play')).toBeVisible();
-await expect(text(page, 'A slices the bandeja to the corner')).toBeVisible();
+  for (const name of ['Step 1', 'Step 2']) await page.getByRole('radio', { name }).click();
+  await expect(button(page, 'Play')).toBeVisible();
+  await expect(text(page, 'A slices the bandeja to the corner')).toBeVisible();
   await inspect(page, 'full-screen');
   await page.keyboard.press('Escape');
   await expect(button(page, 'Next step')).toBeHidden();

@@ -6,5 +6,5 @@ export const stops: Stop[] = [
   { name: 'exercise-new', as: 'carla', path: '/exercises/new', shows: 'Basket drill' },
   { name: 'exercise-edit', as: 'carla', path: '/exercises/exercise-chiquita/edit', shows: '3 steps' },
   { name: 'board', as: 'carla', path: '/exercises/exercise-bandeja/board', shows: 'Step 2' },
-  { name: 'library-empty', as: 'marcos', path: '/library', shows: 'Add 12 starter drills' },
+  { name: 'library-empty', as: 'marcos', path: '/library', shows: 'Add 12 starter exercises' },
 ];
