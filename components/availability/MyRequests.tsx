@@ -32,9 +32,11 @@ export function MyRequests(): ReactNode {
     const closed = without(requests, open).sort((a, b) => b.updatedAt - a.updatedAt);
     return (
       <>
-        {open.map((request) => (
-          <OpenRequest key={request.id} request={request} />
-        ))}
+        {open
+          .filter(({ status }) => status === 'pending')
+          .map((request) => (
+            <OpenRequest key={request.id} request={request} />
+          ))}
         {closed.length > 0 && <ClosedRequests requests={closed.slice(0, CLOSED_SHOWN)} />}
       </>
     );
@@ -53,6 +55,14 @@ export function MyRequests(): ReactNode {
       />
     </Section>
   );
+}
+
+/** The requests that wait for the player's answer, which belong at the top of Home. */
+export function SuggestedTimes(): ReactNode {
+  const { data: requests = [] } = useMyRequests();
+  return requests
+    .filter(({ status }) => status === 'countered')
+    .map((request) => <OpenRequest key={request.id} request={request} />);
 }
 
 function OpenRequest({ request }: { request: ClassRequest }): ReactNode {
