@@ -73,6 +73,18 @@ export function retiming(session: Session, place: GridPlace, first: PlainDate, z
 export const nowOrNext = (sessions: Session[], now: Instant): Session | undefined =>
   sessions.find(({ status, end }) => status === 'scheduled' && end > now);
 
+const AFTER_CLASS = { lingers: 60 * MINUTE, yieldsBeforeNext: 10 * MINUTE };
+
+/** Coaches often take attendance on leaving the court, so a class that has ended counts until the next is close. */
+export function classAtHand(sessions: Session[], now: Instant): Session | undefined {
+  const next = nowOrNext(sessions, now);
+  if (next && next.start - now <= AFTER_CLASS.yieldsBeforeNext) return next;
+  const justEnded = sessions.filter(
+    ({ status, end }) => status !== 'canceled' && end <= now && now - end < AFTER_CLASS.lingers,
+  );
+  return justEnded.at(-1) ?? next;
+}
+
 /** Where a new class starts until the coach says otherwise: today at the next hour, or else in the coming evening. */
 export function proposedStart(date: PlainDate, now: Instant, zone: Zone): Instant {
   const nextHour = 60 * (Math.floor(minuteOfDay(now, zone) / 60) + 1);

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { placeLabel } from '../../domain/sessions';
 import { useFormat } from '../../hooks/useFormat';
 import { useT } from '../../hooks/useT';
 import { attendanceWords } from '../../i18n/attendance';
@@ -9,6 +8,7 @@ import { calendarWords } from '../../i18n/calendar';
 import { size, space } from '../../theme/tokens';
 import { HOUR, MINUTE, type Instant } from '../../types/basics';
 import type { Session } from '../../types/classes';
+import { dotted } from '../../utils/labels';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Tap } from '../ui/Tap';
@@ -20,13 +20,14 @@ interface NowOrNextCardProps {
   onOpen(sessionId: string): void;
 }
 
-/** The class that is on or about to be, one tap from its attendance. */
+/** The class that is on, just over or next, one tap from its attendance. */
 export function NowOrNextCard({ session, now, onOpen }: NowOrNextCardProps): ReactNode {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
 
   function when(): string {
+    if (session.end <= now) return format.timeRange(session);
     const wait = session.start - now;
     if (wait <= 0) return t(calendarWords.onNow);
     if (wait < HOUR) return t(calendarWords.inMinutes, { minutes: Math.ceil(wait / MINUTE) });
@@ -44,7 +45,7 @@ export function NowOrNextCard({ session, now, onOpen }: NowOrNextCardProps): Rea
         </Txt>
         {session.place && (
           <Txt kind="caption" numberOfLines={1}>
-            {placeLabel(session.place)}
+            {dotted(session.place.courtName, session.place.clubName)}
           </Txt>
         )}
       </Tap>

@@ -21,7 +21,7 @@ export function PlayerClassDetail({ session }: { session: Session }): ReactNode 
     <Screen title={t(classWords.title)} width="form">
       <ClassHeading session={session} />
       <RowPanel>
-        <Row icon="person-outline" title={t(classWords.coach)} value={coachOf(session)?.name} />
+        <Row icon="person-outline" title={t(classWords.coach)} subtitle={coachOf(session)?.name} />
         <Row icon="time-outline" title={t(editorWords.duration)} value={format.duration(session.durationMin)} />
         <Row icon="people-outline" title={t(classWords.group)} value={seats} />
       </RowPanel>

@@ -14,12 +14,25 @@ import { useClassSummary } from './useClassSummary';
 
 const LISTED = 4;
 
-/** A player's other classes ahead. Canceled ones stay, struck through. */
-export function ComingUp({ sessions, now }: { sessions: Session[]; now: Instant }): ReactNode {
+interface ComingUpProps {
+  sessions: Session[];
+  now: Instant;
+}
+
+/** A player's other classes ahead, on their Home. */
+export function ComingUp(props: ComingUpProps): ReactNode {
+  return <ClassesAhead {...props} summaryOf={useClassSummary()} />;
+}
+
+/** Canceled classes stay, struck through. */
+export function ClassesAhead({
+  sessions,
+  now,
+  summaryOf,
+}: ComingUpProps & { summaryOf(session: Session): string }): ReactNode {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const summaryOf = useClassSummary();
   if (sessions.length === 0) return null;
 
   const seeAll = (

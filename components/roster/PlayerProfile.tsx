@@ -30,6 +30,7 @@ import { ClaimCard } from './ClaimCard';
 import { ContactCard } from './ContactCard';
 import { ManagePlayer } from './ManagePlayer';
 import { MoveSuggestion } from './MoveAccount';
+import { NextClasses } from './NextClasses';
 
 /** A whole screen on a phone, and the pane beside the list on a computer. */
 export function PlayerProfile({ playerId }: { playerId: string }): ReactNode {
@@ -71,6 +72,7 @@ function Profile({ player }: { player: Player }): ReactNode {
       <ContactCard player={player} onEdit={edit} />
       <GameNotes player={player} />
       <ProfileBalance player={player} />
+      <NextClasses player={player} />
       <ClassHistory player={player} />
       <ProfileAvailability player={player} />
       <ManagePlayer player={player} isClaimed={claim !== undefined} seemsUnused={seemsUnused} />

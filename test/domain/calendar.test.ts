@@ -3,6 +3,7 @@ import {
   CALENDAR_VIEWS,
   inWholeWeeks,
   isInPeriod,
+  classAtHand,
   nowOrNext,
   periodOf,
   placeOnDays,
@@ -122,6 +123,23 @@ test('the class that is on comes before the next, and canceled ones are passed o
   expect(nowOrNext(day, at('2027-02-01 10:59'))).toBe(day[0]);
   expect(nowOrNext(day, at('2027-02-01 11:00'))).toBe(day[2]);
   expect(nowOrNext(day, at('2027-02-01 13:00'))).toBeUndefined();
+});
+
+test.each([
+  ['10:30', 0],
+  ['11:19', 0],
+  ['11:20', 1],
+  ['13:29', 1],
+  ['13:30', 3],
+  ['15:10', 3],
+])('at %s, attendance is offered for class %i of the day', (time, index) => {
+  const day = [
+    classAt('2027-02-01 10:00'),
+    classAt('2027-02-01 11:30'),
+    classAt('2027-02-01 14:00', { status: 'canceled' }),
+    classAt('2027-02-01 18:00'),
+  ];
+  expect(classAtHand(day, at(`2027-02-01 ${time}`))).toBe(day[index]);
 });
 
 test('a new class is proposed for the next hour today, and otherwise for the coming evening', () => {

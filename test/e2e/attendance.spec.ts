@@ -11,6 +11,7 @@ test("acceptance 04 a player marked absent is absent on that date in their profi
     ['Ana García', 'Bruno Sá', 'Elena Vidal'].map((name) => addPlayer(coach, { name })),
   );
   const session = await addSession(coach, { start: inDays(-1), playerIds: players.map(({ id }) => id) });
+  await addSession(coach, { title: 'Lobs', start: inDays(9), playerIds: [players[1].id] });
   const page = await open(coach, `/classes/${session.id}`);
 
   await press(page, 'Take attendance');
@@ -23,6 +24,7 @@ test("acceptance 04 a player marked absent is absent on that date in their profi
   await press(page, 'Back');
   await openTab(page, 'Players');
   await text(page, 'Bruno Sá').click();
+  await expect(text(page, 'Lobs')).toBeVisible();
   const day = createFormat({ language: 'en', zone: MADRID }).day(session.start);
   await expect(page.getByRole('button', { name: day })).toContainText('Absent');
 });
