@@ -94,7 +94,6 @@ export const sheetWords = phrases({
   currency: { en: 'Currency', es: 'Moneda', pt: 'Moeda' },
   note: { en: 'Note', es: 'Nota', pt: 'Nota' },
   unmarked: { en: 'Not marked', es: 'Sin marcar', pt: 'Por marcar' },
-  deletedPlayer: { en: 'Deleted player', es: 'Jugador eliminado', pt: 'Jogador eliminado' },
 });
 
 export const feedWords = phrases({

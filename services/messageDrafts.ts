@@ -49,10 +49,14 @@ export const dropOutgoing = (threadId: string, ids: string[]): void =>
   saveDraft(threadId, { outgoing: draftIn(threadId).outgoing.filter(({ id }) => !ids.includes(id)) });
 
 async function store(threadId: string, message: Message): Promise<void> {
-  const state = await writeUnless('messages', message, () => true, inThread(threadId)).then(
-    () => 'sent' as const,
-    (error: unknown) => (isPassing(explain(error)) ? ('failed' as const) : ('refused' as const)),
-  );
+  const parent = inThread(threadId);
+  // The rules refuse a second copy, so looking for a first one can wait until something has gone wrong.
+  const state = await writeUnless('messages', message, null, parent)
+    .catch(() => writeUnless('messages', message, () => true, parent))
+    .then(
+      () => 'sent' as const,
+      (error: unknown) => (isPassing(explain(error)) ? ('failed' as const) : ('refused' as const)),
+    );
   if (sessionStore.getState().userId !== message.authorId) return;
   const outgoing = draftIn(threadId).outgoing.map((other) => (other.id === message.id ? { ...message, state } : other));
   saveDraft(threadId, { outgoing });

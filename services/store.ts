@@ -111,18 +111,22 @@ export async function write(changes: (batch: Batch) => void): Promise<void> {
   });
 }
 
-/** Stores a record unless the server's is to be kept. Unlike `write`, it is never buffered: it lands or it rejects. */
+/**
+ * Stores a record unless the server's is to be kept; with no `keep` it does not look first.
+ * Unlike `write`, it is never buffered: it lands or it rejects.
+ */
 export const writeUnless = <C extends CollectionName>(
   collection: C,
   { id, ...fields }: Records[C],
-  keep: (stored: Records[C]) => boolean,
+  keep: ((stored: Records[C]) => boolean) | null,
   parent?: string,
 ): Promise<void> =>
   runTransaction(
     database(),
     async (transaction) => {
-      const stored = await transaction.get(refOf(collection, parent ? { parent, id } : id));
-      if (!stored.exists() || !keep(recordOf<C>(stored))) transaction.set(stored.ref, fields);
+      const ref = refOf(collection, parent ? { parent, id } : id);
+      const stored = keep && (await transaction.get(ref));
+      if (!stored?.exists() || !keep?.(recordOf<C>(stored))) transaction.set(ref, fields);
     },
     { maxAttempts: 2 },
   );

@@ -1,5 +1,6 @@
 // A download of its own on the web. Whatever it shares with the rest of the app would join the sign-in download.
 import type { ReactNode } from 'react';
+import Svg from 'react-native-svg';
 import { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
 
 interface StarPlotProps {
@@ -24,32 +25,36 @@ export default function StarPlot({ stars, labels, width, height, colours, fontFa
   const tickLabels = { fill: colours.text, fontSize: 12, fontFamily, padding: 8 };
   const axis = { stroke: 'none' };
   return (
-    <VictoryChart
-      width={width}
-      height={height}
-      padding={PADDING}
-      domain={{ x: [-END_GAP / spacing, last + END_GAP / spacing], y: [0.7, 5.2] }}
-    >
-      <VictoryAxis
-        dependentAxis
-        offsetX={PADDING.left}
-        tickValues={[1, 2, 3, 4, 5]}
-        tickFormat={String}
-        style={{ axis, tickLabels, grid: { stroke: colours.grid } }}
-      />
-      <VictoryAxis
-        crossAxis={false}
-        tickValues={[...labels.keys()]}
-        tickFormat={(index: number) => labels.get(index) ?? ''}
-        style={{ axis, tickLabels }}
-      />
-      {last > 0 && (
-        <VictoryLine
-          data={data}
-          style={{ data: { stroke: colours.line, strokeWidth: 2.5, strokeLinejoin: 'round' } }}
+    // Victory's own container takes over touches, so a profile could not be scrolled from its chart.
+    <Svg width={width} height={height}>
+      <VictoryChart
+        standalone={false}
+        width={width}
+        height={height}
+        padding={PADDING}
+        domain={{ x: [-END_GAP / spacing, last + END_GAP / spacing], y: [0.7, 5.2] }}
+      >
+        <VictoryAxis
+          dependentAxis
+          offsetX={PADDING.left}
+          tickValues={[1, 2, 3, 4, 5]}
+          tickFormat={String}
+          style={{ axis, tickLabels, grid: { stroke: colours.grid } }}
         />
-      )}
-      <VictoryScatter data={data} size={spacing > 14 ? 4.5 : 2.2} style={{ data: { fill: colours.line } }} />
-    </VictoryChart>
+        <VictoryAxis
+          crossAxis={false}
+          tickValues={[...labels.keys()]}
+          tickFormat={(index: number) => labels.get(index) ?? ''}
+          style={{ axis, tickLabels }}
+        />
+        {last > 0 && (
+          <VictoryLine
+            data={data}
+            style={{ data: { stroke: colours.line, strokeWidth: 2.5, strokeLinejoin: 'round' } }}
+          />
+        )}
+        <VictoryScatter data={data} size={spacing > 14 ? 4.5 : 2.2} style={{ data: { fill: colours.line } }} />
+      </VictoryChart>
+    </Svg>
   );
 }

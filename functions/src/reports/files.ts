@@ -9,6 +9,7 @@ import { attendanceWords } from '../../../i18n/attendance';
 import { bookingWords, clubWords } from '../../../i18n/clubs';
 import { common } from '../../../i18n/common';
 import { exportWords, reportWords, sheetWords } from '../../../i18n/reports';
+import { rosterNotices } from '../../../i18n/rosterNotices';
 import { translator, type Translate } from '../../../i18n/translate';
 import type { EncodedFile, Phrase, Span, Zone } from '../../../types/basics';
 import type { HoursShare } from '../../../types/clubs';
@@ -46,7 +47,7 @@ function fileOf(t: Translate, { from, to }: DateRange, { title, headers, rows }:
 
 async function playerNames(db: Reader, t: Translate, lines: { playerId: string }[]): Promise<(id: string) => string> {
   const players = byId(await db.getAll('players', unique(lines.map(({ playerId }) => playerId))));
-  return (id) => players.get(id)?.name ?? t(sheetWords.deletedPlayer);
+  return (id) => players.get(id)?.name ?? t(rosterNotices.deletedPlayer);
 }
 
 export const exportAttendance: Handler<typeof reportsCalls.exportAttendance> = async (period, { me, db, now }) => {
