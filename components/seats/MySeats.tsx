@@ -7,12 +7,11 @@ import { useT } from '../../hooks/useT';
 import { dropOutWords } from '../../i18n/dropOuts';
 import { waitingWords } from '../../i18n/waitingList';
 import { dotted } from '../../utils/labels';
-import { SuggestedTimes } from '../availability/MyRequests';
 import { InvitationCard } from './InvitationCard';
 import { RowSection } from './RowSection';
 import { DropOutRow, WaitingRow } from './SeatRows';
 
-/** On a player's Home: suggested times, invitations, drop-outs that can be undone, and waiting-list places. */
+/** On a player's Home: invitations, drop-outs that can be undone, and waiting-list places. */
 export function MySeats(): ReactNode {
   const t = useT();
   const format = useFormat();
@@ -21,7 +20,6 @@ export function MySeats(): ReactNode {
   const { data: dropOuts = [] } = useMyDropOuts();
   return (
     <>
-      <SuggestedTimes />
       {currentInvitations(invitations, now).map((invitation, index) => (
         <InvitationCard key={invitation.id} invitation={invitation} main={index === 0} />
       ))}

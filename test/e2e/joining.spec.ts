@@ -81,6 +81,8 @@ test('with the camera denied a player pastes a personal link, and waits until th
   await expect(text(ana, 'Paste the whole link')).toBeVisible();
   await enter(ana, link);
   await press(ana, 'Join Carla Ruiz');
+  await expect(button(ana, 'Leave Carla Ruiz')).toBeVisible();
+  await ana.goto('/home');
   await expect(text(ana, 'Waiting for them to confirm')).toBeVisible();
 
   await expect(carla.getByRole('dialog')).toBeHidden();
@@ -89,7 +91,7 @@ test('with the camera denied a player pastes a personal link, and waits until th
   await expect(text(carla, account.email)).toBeVisible();
   await inspect(carla, 'player-claim');
   await press(carla, 'Confirm');
-  await expect(text(ana, /^Since/)).toBeVisible();
+  await expect(text(ana, 'No class booked')).toBeVisible();
 
   await press(carla, 'Detach account');
   await press(carla.getByRole('dialog'), 'Detach account');
