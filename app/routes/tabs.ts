@@ -28,7 +28,7 @@ interface TabRoute extends TabEntry, Pick<Route, 'screen'> {
 
 const SHARED: TabRoute[] = [
   { name: 'Messages', icon: 'chatbubbles', holds: '/messages/', screen: () => MessagesScreen },
-  { name: 'More', icon: 'menu', screen: () => MoreScreen },
+  { name: 'More', icon: 'menu', holds: '/clubs/', screen: () => MoreScreen },
 ];
 
 export const TABS: Record<Role, TabRoute[]> = {
