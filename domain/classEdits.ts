@@ -54,8 +54,11 @@ export function editSeries(series: Series, edited: Session, edit: ClassEdit): Se
   return { ...series, ...edit.fields, playerIds, time, shiftDays: series.shiftDays + days };
 }
 
+export const SLOT_FIELDS = ['coachId', 'status', 'start', 'end', 'place'] as const;
+type Slot = Pick<Session, 'id' | (typeof SLOT_FIELDS)[number]>;
+
 /** Whether two sessions need one coach or one court at once. */
-export function clash(a: Session, b: Session): boolean {
+export function clash(a: Slot, b: Slot): boolean {
   const courtId = a.place?.courtId;
   const shareSomething = a.coachId === b.coachId || (Boolean(courtId) && courtId === b.place?.courtId);
   return a.id !== b.id && a.status === 'scheduled' && b.status === 'scheduled' && shareSomething && overlaps(a, b);

@@ -1,4 +1,4 @@
-import { clash, takesNewSlot } from '../../../domain/classEdits';
+import { clash, SLOT_FIELDS, takesNewSlot } from '../../../domain/classEdits';
 import { unique } from '../../../domain/lists';
 import { coachSessionsNear, courtSessionsNear } from '../../../domain/queries/classes';
 import { freeSeats, withSeat } from '../../../domain/sessions';
@@ -32,7 +32,7 @@ export async function findClashes(db: Reader, changes: SessionChange[]): Promise
   const span = { start: Math.min(...slots.map(({ start }) => start)), end: Math.max(...slots.map(({ end }) => end)) };
   const courtIds = unique(slots.flatMap(({ place }) => place?.courtId ?? []));
   const queries = [coachSessionsNear(slots[0].coachId, span), ...courtIds.map((id) => courtSessionsNear(id, span))];
-  const booked = (await Promise.all(queries.map(db.find))).flat();
+  const booked = (await Promise.all(queries.map((query) => db.findFields(query, SLOT_FIELDS)))).flat();
 
   const movingIds = new Set(slots.map(({ id }) => id));
   const clashing: SessionChange[] = [];

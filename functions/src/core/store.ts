@@ -31,6 +31,11 @@ export interface Reader {
   find<C extends CollectionName>(query: RecordQuery<C>): Promise<Records[C][]>;
   /** Goes on with a query in ascending order from a place in it. */
   findAfter<C extends CollectionName>(query: RecordQuery<C>, cursor: Cursor): Promise<Records[C][]>;
+  /** Like `find`, for a long answer of which a few fields are enough. */
+  findFields<C extends CollectionName, K extends keyof Records[C] & string>(
+    query: RecordQuery<C>,
+    fields: readonly K[],
+  ): Promise<Pick<Records[C], K | 'id'>[]>;
   /** Refuses with `notFound` if it is missing. */
   need<C extends CollectionName>(collection: C, key: RecordKey): Promise<Records[C]>;
   /** Another coach's record is refused like a missing one, so that ids cannot be probed. */
@@ -76,6 +81,8 @@ export function createReader(transaction?: Transaction): Reader {
     },
     get: async (collection, key) => (await reader.getAll(collection, [key]))[0] ?? null,
     find: async (spec) => (selectsNothing(spec) ? [] : run(toFirestore(spec))),
+    findFields: <C extends CollectionName>(spec: RecordQuery<C>, fields: readonly string[]) =>
+      run<C>(toFirestore(spec).select(...fields)),
     findAfter(spec, { value, id }) {
       const query = toFirestore(spec).orderBy(FieldPath.documentId());
       return run(id ? query.startAfter(value, id) : query.startAfter(value));
