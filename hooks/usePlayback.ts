@@ -39,26 +39,25 @@ export function usePlayback(board: Board, { autoplay = false } = {}): Playback {
   const navigation = useNavigation();
   const reducedMotion = useReducedMotion();
   const time = useSharedValue(0);
-// The step that plays alone. It changes together with the time, before the next frame can compare the two.
-const solo = useSharedValue<StepTimes | null>(null);
+  // The step that plays alone. It changes together with the time, before the next frame can compare the two.
+  const solo = useSharedValue<StepTimes | null>(null);
   const [mode, setMode] = useState<Mode>(autoplay && !reducedMotion ? 'playing' : 'resting');
   const [shownIndex, setShownIndex] = useState(0);
-const [speed, setSpeed] = useState(1);
+  const [speed, setSpeed] = useState(1);
   const [loops, setLoops] = useState(false);
 
   const times = useMemo(() => timesOf(board), [board]);
   const stepIndex = Math.min(shownIndex, times.length - 1);
   const stepTimes = times[stepIndex] as StepTimes;
   const duration = times.at(-1)?.end ?? 0;
-  
 
   const clock = useFrameCallback(({ timeSincePreviousFrame }) => {
     'worklet';
     const { start, end } = solo.get() ?? { start: 0, end: duration };
-const next = time.get() + (timeSincePreviousFrame ?? 0) * speed;
+    const next = time.get() + (timeSincePreviousFrame ?? 0) * speed;
     if (next < end) return time.set(next);
-// A step's own end already belongs to the next step.
-time.set(loops ? start : end - 1);
+    // A step's own end already belongs to the next step.
+    time.set(loops ? start : end - 1);
     if (!loops) scheduleOnRN(setMode, 'paused');
   }, false);
 
@@ -76,9 +75,9 @@ time.set(loops ? start : end - 1);
   useEffect(() => navigation.addListener('blur', () => setMode('resting')), [navigation]);
 
   function goTo(index: number, newMode: Mode, alone = false): void {
-const target = times[index] ?? null;
-if (target) time.set(target.start);
-solo.set(alone ? target : null);
+    const target = times[index] ?? null;
+    if (target) time.set(target.start);
+    solo.set(alone ? target : null);
     setShownIndex(index);
     setMode(newMode);
   }

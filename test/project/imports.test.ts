@@ -2,7 +2,15 @@ import { build } from 'esbuild';
 import { inRoot } from '../../scripts/bundles';
 
 test.each(['index.ts', 'functions/src/index.ts'])('nothing that %s reaches imports itself', async (entry) => {
-  const { metafile } = await build({ absWorkingDir: inRoot(), entryPoints: [entry], bundle: true, write: false, metafile: true, packages: 'external', loader: { '.png': 'empty' } });
+  const { metafile } = await build({
+    absWorkingDir: inRoot(),
+    entryPoints: [entry],
+    bundle: true,
+    write: false,
+    metafile: true,
+    packages: 'external',
+    loader: { '.png': 'empty' },
+  });
   const cleared = new Set();
   const circles = [];
   const visit = (file, trail) => {
