@@ -27,7 +27,7 @@ export const test = base.extend({
     await provide(async (account, path = '/', options = {}) => {
       const context = await browser.newContext(options);
       closers.push(closerOf(context));
-      context.on('weberror', (error) => faults.push(error.error().stack));
+      context.on('weberror', (error) => faults.push(error.error().stack || error.error().message));
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !EXPECTED_NOISE.test(message.text()))
           faults.push(message.text());
