@@ -19,6 +19,7 @@ import { refusals } from '../i18n/problems';
 import { refusal } from '../types/contract';
 import {
   collectionPath,
+  recordKey,
   recordPath,
   type CollectionName,
   type Fields,
@@ -98,7 +99,7 @@ export async function write(changes: (batch: Batch) => void): Promise<void> {
   requireConnection();
   const batch = writeBatch(database());
   changes({
-    set: (collection, { id, ...fields }, parent) => batch.set(refOf(collection, parent ? { parent, id } : id), fields),
+    set: (collection, { id, ...fields }, parent) => batch.set(refOf(collection, recordKey(id, parent)), fields),
     update: (collection, key, patch) => batch.update(refOf(collection, key), patch as DocumentData),
     delete: (collection, key) => batch.delete(refOf(collection, key)),
   });
@@ -124,7 +125,7 @@ export const writeUnless = <C extends CollectionName>(
   runTransaction(
     database(),
     async (transaction) => {
-      const ref = refOf(collection, parent ? { parent, id } : id);
+      const ref = refOf(collection, recordKey(id, parent));
       const stored = keep && (await transaction.get(ref));
       if (!stored?.exists() || !keep?.(recordOf<C>(stored))) transaction.set(ref, fields);
     },

@@ -37,6 +37,8 @@ export type RecordKey = string | { parent: string; id: string };
 /** A record as it is stored: its id is its document's name. */
 export type Fields<C extends CollectionName> = Omit<Records[C], 'id'>;
 
+export const recordKey = (id: string, parent?: string): RecordKey => (parent ? { parent, id } : id);
+
 export const recordPath = (collection: CollectionName, key: RecordKey): string =>
   typeof key === 'string' ? `${collection}/${key}` : `${key.parent}/${collection}/${key.id}`;
 

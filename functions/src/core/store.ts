@@ -12,6 +12,7 @@ import type { Cursor } from '../../../types/basics';
 import { refusal } from '../../../types/contract';
 import {
   collectionPath,
+  recordKey,
   recordPath,
   type CollectionName,
   type Fields,
@@ -112,7 +113,7 @@ export type Write = (transaction: Transaction) => void;
 /** Collects writes for the end of a transaction, since Firestore allows no read after one. */
 export const createWriter = (writes: Write[]): Writer => ({
   set(collection, { id, ...fields }, parent) {
-    writes.push((transaction) => transaction.set(refOf(collection, parent ? { parent, id } : id), fields));
+    writes.push((transaction) => transaction.set(refOf(collection, recordKey(id, parent)), fields));
   },
   update(collection, key, patch) {
     writes.push((transaction) => transaction.update(refOf(collection, key), patch as Record<string, unknown>));
