@@ -1,13 +1,13 @@
 import isEqual from 'react-fast-compare';
 import { MINUTE, type Instant, type PlainDate, type Span, type Weekday, type Zone } from '../types/basics';
-import { calendarDate, type ClassDraft, type NewClassAddress } from '../types/classDraft';
-import type { ClassChanges, NewClass, Session } from '../types/classes';
+import { calendarDate, type ClassDraft, type NewClassAddress, type RepeatDraft } from '../types/classDraft';
+import type { ClassChanges, NewClass, Repeat, Session } from '../types/classes';
 import { field } from '../types/fields';
 import type { Level, Player } from '../types/roster';
 import { proposedStart } from './calendar';
 import { without } from './lists';
-import { classDates, HORIZON_DAYS, previewSeries, type SeriesPreview } from './recurrence';
-import { USUAL_CLASS } from './sessions';
+import { classDates, HORIZON_DAYS, previewSeries, shiftedRepeat, type SeriesPreview } from './recurrence';
+import { contentOf, USUAL_CLASS } from './sessions';
 import { sortedByName } from './text';
 import { addDays, dateOf, daysBetween, instantAt, timeOf, weekdayOf } from './time';
 
@@ -48,10 +48,10 @@ export function draftFromAddress(
 }
 
 export function draftOf(session: Session, zone: Zone): ClassDraft {
-  const { title, durationMin, levelId, capacity, playerIds, exerciseIds, place } = session;
+  const { place } = session;
   return {
     ...blankDraft(session.start, zone),
-    ...{ title, durationMin, levelId, capacity, playerIds, exerciseIds },
+    ...contentOf(session),
     place: place && { clubId: place.clubId, courtId: place.courtId },
   };
 }
@@ -63,11 +63,16 @@ export function draftSpan({ date, time, durationMin }: ClassDraft, zone: Zone): 
   return { start, end: start + durationMin * MINUTE };
 }
 
-const weekdaysOf = ({ repeats, weekdays, date }: ClassDraft): Weekday[] =>
+const weekdaysOf = ({ repeats, weekdays, date }: RepeatDraft): Weekday[] =>
   repeats === 'weekdays' ? weekdays : [weekdayOf(date)];
 
+export const repeatOf = (draft: RepeatDraft): Repeat => ({
+  weekdays: weekdaysOf(draft),
+  endsBefore: draft.endsBefore || null,
+});
+
 /** Undefined until it has both a start and an end. */
-export const previewDraft = (draft: ClassDraft): SeriesPreview | undefined =>
+export const previewDraft = (draft: RepeatDraft): SeriesPreview | undefined =>
   [draft.date, draft.endsBefore].every((date) => calendarDate.isValidSync(date))
     ? previewSeries(weekdaysOf(draft), draft.date, draft.endsBefore)
     : undefined;
@@ -77,12 +82,7 @@ export function newClassOf(draft: ClassDraft, deviceZone: Zone, coachZone: Zone)
   const { date, time, repeats, weekdays, endsBefore, ...content } = draft;
   const start = instantAt(date, time, deviceZone);
   const shift = daysBetween(date, dateOf(start, coachZone));
-  if (repeats === 'none') return { ...content, start, repeat: null };
-  const repeat = {
-    weekdays: weekdaysOf(draft).map((weekday) => ((weekday + shift + 6) % 7) + 1),
-    endsBefore: endsBefore ? addDays(endsBefore, shift) : null,
-  };
-  return { ...content, start, repeat };
+  return { ...content, start, repeat: repeats === 'none' ? null : shiftedRepeat(repeatOf(draft), shift) };
 }
 
 /** The dates that saving a new class asks for, up to the horizon. */

@@ -1,6 +1,6 @@
 import type { Instant, PlainDate, Weekday } from '../types/basics';
-import { CLASS_LIMITS, type Series, type Session } from '../types/classes';
-import { newSession } from './sessions';
+import { CLASS_LIMITS, type Repeat, type Series, type Session } from '../types/classes';
+import { contentOf, newSession } from './sessions';
 import { addDays, dateOf, datesFrom, daysBetween, instantAt, weekdayOf } from './time';
 
 export const HORIZON_DAYS = CLASS_LIMITS.horizonWeeks * 7;
@@ -8,6 +8,12 @@ export const HORIZON_DAYS = CLASS_LIMITS.horizonWeeks * 7;
 /** The class days from `first` up to, and not including, `before`. */
 export const classDates = (weekdays: Weekday[], first: PlainDate, before: PlainDate): PlainDate[] =>
   datesFrom(first, Math.max(0, daysBetween(first, before))).filter((date) => weekdays.includes(weekdayOf(date)));
+
+/** The same classes, each some days later or earlier. */
+export const shiftedRepeat = ({ weekdays, endsBefore }: Repeat, days: number): Repeat => ({
+  weekdays: weekdays.map((weekday) => ((weekday + (days % 7) + 6) % 7) + 1),
+  endsBefore: endsBefore && addDays(endsBefore, days),
+});
 
 export interface SeriesPreview {
   count: number;
@@ -23,14 +29,15 @@ export function previewSeries(weekdays: Weekday[], first: PlainDate, endsBefore:
 }
 
 function occurrence(series: Series, date: PlainDate): Session {
-  const { id, coachId, title, durationMin, levelId, capacity, playerIds, exerciseIds, place } = series;
+  const { id, coachId } = series;
   return newSession({
     // The id comes from the original date, so a date can never get two sessions.
     id: `${id}-${date}`,
     seriesId: id,
     seriesDate: date,
     start: instantAt(addDays(date, series.shiftDays), series.time, series.zone),
-    ...{ coachId, title, durationMin, levelId, capacity, playerIds, exerciseIds, place },
+    coachId,
+    ...contentOf(series),
   });
 }
 

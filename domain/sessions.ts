@@ -1,5 +1,5 @@
 import { MINUTE, type Instant } from '../types/basics';
-import type { Attendance, Closure, Mark, Place, Session } from '../types/classes';
+import type { Attendance, ClassContent, Closure, Mark, Place, Session } from '../types/classes';
 import { unique, without } from './lists';
 
 export const USUAL_CLASS = { durationMin: 60, capacity: 4 };
@@ -25,6 +25,18 @@ export function newSession(given: Pick<Session, 'id' | 'coachId' | 'title' | 'st
   };
   return { ...session, end: session.start + session.durationMin * MINUTE };
 }
+
+export function contentOf(source: ClassContent): ClassContent {
+  const { title, durationMin, levelId, capacity, playerIds, exerciseIds, place } = source;
+  return { title, durationMin, levelId, capacity, playerIds, exerciseIds, place };
+}
+
+export const asCanceled = (session: Session, cancelReason: string): Session => ({
+  ...session,
+  status: 'canceled',
+  cancelReason,
+  cancelSeenBy: [],
+});
 
 export const statusOf = (session: Session, now: Instant): Session['status'] | 'done' =>
   session.status === 'scheduled' && session.end <= now ? 'done' : session.status;

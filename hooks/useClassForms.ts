@@ -1,14 +1,16 @@
 import { useRef } from 'react';
 import { useMe } from '../context/account';
 import { toast } from '../context/feedback';
-import { changesBetween, datesAskedFor, draftOf, newClassOf } from '../domain/classDraft';
+import { changesBetween, datesAskedFor, draftOf, newClassOf, repeatOf } from '../domain/classDraft';
 import { classWords } from '../i18n/classDetail';
 import { editorWords } from '../i18n/classEditor';
+import { common } from '../i18n/common';
 import { call } from '../services/call';
 import type { PlainDate } from '../types/basics';
-import { classDraftSchema, type ClassDraft } from '../types/classDraft';
+import { classDraftSchema, repeatDraftSchema, type ClassDraft, type RepeatDraft } from '../types/classDraft';
 import { classesCalls, type Scope, type Session } from '../types/classes';
 import type { CallInput } from '../types/calls';
+import { dotted } from '../utils/labels';
 import { useForm, type Form } from './useForm';
 import { useFormat } from './useFormat';
 import { useAskScope, useChangeClass, useSkippingClashes } from './useSeriesQuestions';
@@ -65,6 +67,27 @@ export function useEditClassForm(session: Session, onSaved: () => void): Form<Cl
   }
 
   return { ...(form as Form<ClassDraft>), submit };
+}
+
+export function useRepeatForm(sessionId: string, initialValues: RepeatDraft, onSaved: () => void): Form<RepeatDraft> {
+  const t = useT();
+  const skippingClashes = useSkippingClashes();
+  return useForm({
+    initialValues,
+    schema: repeatDraftSchema,
+    async onSubmit(draft) {
+      const { added, canceled } = await skippingClashes(
+        (skipClashes) => call('changeRepeat', { sessionId, repeat: repeatOf(draft), skipClashes }),
+        () => true,
+      );
+      const news = dotted(
+        added > 0 && t(editorWords.created, { count: added }),
+        canceled > 0 && t(classWords.canceled, { count: canceled }),
+      );
+      toast(news || t(common.saved));
+    },
+    onSaved,
+  });
 }
 
 export function useCancelClassForm(session: Session, onSaved: () => void): Form<CallInput<'cancelClass'>> {

@@ -20,9 +20,9 @@ export const classWords = phrases({
   cancelFuture: { en: 'Cancel classes', es: 'Cancelar clases', pt: 'Cancelar aulas' },
   cancelWhich: { en: 'Which classes', es: 'Qué clases', pt: 'Que aulas' },
   cancelFutureHint: {
-    en: 'This ends the series. Its dates can be restored only one by one.',
-    es: 'La serie termina aquí. Sus fechas solo se pueden restaurar de una en una.',
-    pt: 'A série termina aqui. As datas só podem ser repostas uma a uma.',
+    en: 'This ends the series. Earlier classes stay as they are.',
+    es: 'La serie termina aquí. Las clases anteriores no cambian.',
+    pt: 'A série termina aqui. As aulas anteriores não mudam.',
   },
   reasonHint: {
     en: 'Optional. The players are told, and see it.',

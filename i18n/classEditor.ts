@@ -29,9 +29,19 @@ export const editorWords = phrases({
   },
   includeIt: { en: 'Include it', es: 'Incluirlo', pt: 'Incluir' },
   otherZone: {
-    en: 'It repeats at {{time}} in {{zone}}, your account’s time zone.',
-    es: 'Se repite a las {{time}} en {{zone}}, la zona horaria de tu cuenta.',
-    pt: 'Repete-se às {{time}} em {{zone}}, o fuso horário da tua conta.',
+    en: 'It repeats at {{time}} in the time zone {{zone}}.',
+    es: 'Se repite a las {{time}} en la zona horaria {{zone}}.',
+    pt: 'Repete-se às {{time}} no fuso horário {{zone}}.',
+  },
+  repeatFrom: {
+    en: 'Changes apply from {{day}}. Dates that you take away are canceled, and the players are told.',
+    es: 'Los cambios valen desde el {{day}}: las fechas que quites se cancelan y los jugadores reciben un aviso.',
+    pt: 'As alterações valem a partir de {{day}}: as datas que retirares são canceladas e os jogadores são avisados.',
+  },
+  repeatSingle: {
+    en: 'The class will repeat every week, with the same time, place and players.',
+    es: 'La clase se repetirá cada semana, con la misma hora, el mismo lugar y los mismos jugadores.',
+    pt: 'A aula passa a repetir-se todas as semanas, com a mesma hora, o mesmo local e os mesmos jogadores.',
   },
   suggestedFor: { en: 'Suggested for {{level}}', es: 'Sugeridos para {{level}}', pt: 'Sugeridos para {{level}}' },
   noMatch: { en: 'Nobody else by that name.', es: 'Nadie más con ese nombre.', pt: 'Mais ninguém com esse nome.' },

@@ -15,6 +15,9 @@ export interface ClassDraft extends Omit<NewClass, 'start' | 'repeat' | 'skipCla
   endsBefore: PlainDate;
 }
 
+/** The days and the end of a class that repeats from `date` on. */
+export type RepeatDraft = Pick<ClassDraft, 'date' | 'repeats' | 'weekdays' | 'endsBefore'>;
+
 /** What the editor's address may fill in. `start` is in milliseconds. */
 export type NewClassAddress = { start?: string; clubId?: string; courtId?: string; playerId?: string };
 
@@ -34,3 +37,5 @@ export const classDraftSchema = newClassSchema.omit(['start', 'repeat', 'skipCla
     return (parent as ClassDraft).repeats === 'none' || !date || calendarDate.isValidSync(date);
   }),
 });
+
+export const repeatDraftSchema = classDraftSchema.pick(['repeats', 'weekdays', 'endsBefore']);

@@ -68,6 +68,8 @@ export interface Session extends ClassContent, Span {
   guestIds: string[];
   /** Players who gave up this one date, whom "all future" does not add back. */
   droppedIds: string[];
+  /** It was canceled because its series stopped giving this date. See `isOutOfSeries`. */
+  outOfSeries?: boolean;
   /** Rises with every change. */
   revision: number;
   updatedAt: Instant;
@@ -117,6 +119,13 @@ const reason = field.text(CLASS_LIMITS.reason);
 const scope = field.choice(['one', 'future']);
 export type Scope = InferType<typeof scope>;
 
+/** Weekdays and the end date are in the series' zone, which starts as the coach's. */
+const repeat = object({
+  weekdays: field.list(field.weekday(), 7).min(1, problem('required')),
+  endsBefore: field.date().nullable(),
+});
+export type Repeat = Pick<Series, 'weekdays' | 'endsBefore'>;
+
 export const newClassSchema = object({
   title,
   start: field.instant(),
@@ -126,13 +135,7 @@ export const newClassSchema = object({
   playerIds,
   exerciseIds,
   place: placeChoice,
-  /** Weekdays and the end date are in the coach's zone. */
-  repeat: object({
-    weekdays: field.list(field.weekday(), 7).min(1, problem('required')),
-    endsBefore: field.date().nullable(),
-  })
-    .nullable()
-    .default(null),
+  repeat: repeat.nullable().default(null),
   skipClashes: field.flag(),
 });
 export type NewClass = InferType<typeof newClassSchema>;
@@ -161,6 +164,11 @@ export const classesCalls = {
     'coach',
     object({ sessionId: field.id(), scope, changes: classChanges, skipClashes: field.flag() }),
   ).returns<{ count: number }>(),
+  /** Changes the days or the end of a class's series from that class on, or makes a single class repeat. */
+  changeRepeat: callable(
+    'coach',
+    object({ sessionId: field.id(), repeat: repeat.required(), skipClashes: field.flag() }),
+  ).returns<{ added: number; canceled: number }>(),
   cancelClass: callable('coach', object({ sessionId: field.id(), scope, reason })).returns<{ count: number }>(),
   restoreClass: callable('coach', object({ sessionId: field.id() })).returns(),
   /** Cancels every class that starts in the range, and closes it to series and requests. */

@@ -37,10 +37,12 @@ export function ClassParticipants({ session, onAdd }: { session: Session; onAdd?
   const isDue = useIsDue();
   const participants = useParticipants(session);
   const marks = useSessionMarks(session);
+  // A series that grew from this class took in all its players, however they came to it.
+  const hasRegulars = session.seriesId !== null && session.seriesId !== session.id;
 
   function renderPlayer(player: Player): ReactNode {
     const mark = marks.get(player.id);
-    const isGuest = session.seriesId !== null && session.guestIds.includes(player.id);
+    const isGuest = hasRegulars && session.guestIds.includes(player.id);
     const portrait = (
       <View>
         <Portrait name={player.name} photoUrl={player.photoUrl} ring={levelOf(player.levelId)?.colour} />

@@ -23,6 +23,7 @@ import { Line } from '../ui/Stack';
 import { CancelClassSheet } from './CancelClassSheet';
 import { ClassHeading } from './ClassHeading';
 import { ClassParticipants } from './ClassParticipants';
+import { RepeatRow } from './RepeatRow';
 
 export function CoachClassDetail({ session }: { session: Session }): ReactNode {
   const t = useT();
@@ -74,6 +75,7 @@ export function CoachClassDetail({ session }: { session: Session }): ReactNode {
       <ClassParticipants session={session} onAdd={isCanceled ? undefined : edit} />
       <FillSeat session={session} />
       <ClassExercises session={session} />
+      {!isCanceled && <RepeatRow session={session} />}
       {canceling && <CancelClassSheet session={session} onClose={() => setCanceling(false)} />}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { button, DESKTOP, expect, press, test, text } from '../support/browser';
-import { addMondays, blocks, choose, storedClasses, storedStarts } from '../support/calendar';
+import { addMondays, blocks, choose, storedClasses, storedStarts, timetableOf } from '../support/calendar';
+import { inspect } from '../support/inspect';
 import { addCoach, addPlayer, addSession, madrid, setClock } from '../support/world';
 
 const HOUR = 56;
@@ -127,4 +128,28 @@ test('a phone and a computer that edit one class end up showing the same', async
     await expect(text(page, 'Wed 3 Feb, 16:00–17:00')).toBeVisible();
     await expect(text(page, 'Bruno Sá')).toBeVisible();
   }
+});
+
+test('a single class is made to repeat, and then gives up a weekday', async ({ open }) => {
+  const coach = await addCoach();
+  const { id } = await addSession(coach, { start: madrid('2027-02-01 18:00') });
+  const page = await open(coach, `/classes/${id}`);
+  const toggleDay = (name) => page.getByRole('checkbox', { name, exact: true }).click();
+
+  await text(page, 'Once').click();
+  await toggleDay('Wed');
+  await page.getByLabel('Ends before').fill('2027-02-15');
+  await expect(text(page, '4 classes, last on Wed 10 Feb')).toBeVisible();
+  await inspect(page, 'class-repeat');
+  await press(page, 'Save');
+  await expect(text(page, '3 classes created')).toBeVisible();
+
+  await text(page, /^Mon, Wed · Ends before 15 Feb/).click();
+  await toggleDay('Wed');
+  await press(page, 'Include it');
+  await press(page, 'Save');
+  await expect(text(page, 'Class created · 2 classes canceled')).toBeVisible();
+  expect((await timetableOf(coach)).filter((line) => !line.endsWith('canceled'))).toEqual(
+    ['02-01', '02-08', '02-15'].map((day) => `${day} 18:00`),
+  );
 });

@@ -8,6 +8,7 @@ import { countMark } from '../../functions/src/billing/classes';
 import { chargeDueFees } from '../../functions/src/billing/fees';
 import { USUAL_BILLING } from '../../types/billing';
 import { ATTENDANCE } from '../../types/classes';
+import { addMondays, storedClasses } from '../support/calendar';
 import { callHere, contextHere } from '../support/inProcess';
 import { noticeTo } from '../support/notices';
 import { callAs, eventually } from '../support/server';
@@ -88,6 +89,18 @@ test('any order of marks, corrections and repeated events gives the same balance
       fc.asyncProperty(steps, (some) => check(some, plan)),
       { seed: 10, numRuns: 2, endOnFailure: true },
     );
+});
+
+test('dates that a series gave up earn no make-up, also after its end has moved past them', async () => {
+  const { sessionId } = await addMondays(coach, madrid('2027-02-15 18:00'), '2027-03-16', { playerIds: [player.id] });
+  const repeat = (weekdays, endsBefore) =>
+    callHere(coach, 'changeRepeat', { sessionId, repeat: { weekdays, endsBefore }, skipClashes: false });
+  await callHere(coach, 'cancelClass', { sessionId: (await storedClasses(coach))[1].id, scope: 'future' });
+  await setClock(madrid('2027-03-03 10:00'));
+  expect(await repeat([1], '2027-03-16')).toEqual({ added: 2, canceled: 0 });
+  expect(await repeat([2], '2027-03-16')).toEqual({ added: 1, canceled: 2 });
+  await book('setTerms', MONTHLY);
+  expect(await balance()).toMatchObject({ makeUps: [] });
 });
 
 test('a cancellation earns a make-up that a seat in another class spends, but ending a series earns none', async () => {

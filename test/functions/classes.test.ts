@@ -1,6 +1,6 @@
-import { coachSessions, coachSessionsChanged } from '../../domain/queries/classes';
+import { coachSessionsChanged } from '../../domain/queries/classes';
 import { newMark } from '../../domain/sessions';
-import { dateOf, timeOf } from '../../domain/time';
+import { storedClasses, timetableOf } from '../support/calendar';
 import { callHere } from '../support/inProcess';
 import { callAs, runJobs } from '../support/server';
 import {
@@ -10,7 +10,6 @@ import {
   addPlayerAccount,
   addSession,
   db,
-  MADRID,
   madrid,
   put,
   setClock,
@@ -35,12 +34,8 @@ beforeEach(async () => {
 });
 afterAll(() => setClock());
 
-const sessions = () => db.find(coachSessions(coach.id, { start: 0, end: 9e12 }));
-const summary = async () =>
-  (await sessions()).map(
-    ({ start, status }) =>
-      `${dateOf(start, MADRID).slice(5)} ${timeOf(start, MADRID)}${status === 'canceled' ? ' canceled' : ''}`,
-  );
+const sessions = () => storedClasses(coach);
+const summary = () => timetableOf(coach);
 const create = (more = {}) => callAs(coach, 'createClass', { ...CLASS, ...more });
 const update = (session, scope, changes, skipClashes = false) =>
   callAs(coach, 'updateClass', { sessionId: session.id, scope, changes, skipClashes });

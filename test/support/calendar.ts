@@ -1,6 +1,7 @@
 import { coachSessions } from '../../domain/queries/classes';
+import { dateOf, timeOf } from '../../domain/time';
 import { callAs } from './server';
-import { db } from './world';
+import { db, MADRID } from './world';
 
 /** The calendar's blocks and rows for a class; with `when`, only those whose day and time start so. */
 export const blocks = (page, title, when = '') => page.getByRole('button', { name: new RegExp(`^${title} · ${when}`) });
@@ -11,6 +12,13 @@ export const storedClasses = (coach) => db.find(coachSessions(coach.id, { start:
 
 export const storedStarts = async (coach) =>
   (await storedClasses(coach)).map(({ start }) => new Date(start).toISOString().slice(0, 16));
+
+/** Each class as `02-08 18:00` or `02-08 18:00 canceled`, in Madrid. */
+export const timetableOf = async (coach) =>
+  (await storedClasses(coach)).map(
+    ({ start, status }) =>
+      `${dateOf(start, MADRID).slice(5)} ${timeOf(start, MADRID)}${status === 'canceled' ? ' canceled' : ''}`,
+  );
 
 /** "Net play", every Monday. */
 export const addMondays = (coach, start, endsBefore, given = {}) =>

@@ -3,6 +3,7 @@ import { classEntryOf, keepingPolicy, type Payer } from '../../../domain/billing
 import { byId, grouped, unique, without } from '../../../domain/lists';
 import { playerMarksFrom } from '../../../domain/queries/billing';
 import { sessionsWithPlayer } from '../../../domain/queries/classes';
+import { isOutOfSeries } from '../../../domain/repeats';
 import { markId } from '../../../domain/sessions';
 import type { Instant } from '../../../types/basics';
 import type { BillingSettings, LedgerEntry, Recount } from '../../../types/billing';
@@ -16,15 +17,11 @@ import { billingSettingsOf } from './settings';
 
 type Corrections = Record<'put' | 'drop', LedgerEntry[]>;
 
-/** Ending a series cancels months of dates that nobody has paid for, so those earn nothing. */
+/** Ending a series or one of its weekdays cancels months of dates that nobody has paid for, so those earn nothing. */
 async function withoutEndedSeries(tx: Tx, sessions: Session[]): Promise<Session[]> {
   const canceled = sessions.filter(({ status }) => status === 'canceled');
   const series = byId(await tx.getAll('series', unique(canceled.flatMap(({ seriesId }) => seriesId ?? []))));
-  const ended = canceled.filter(({ seriesId, seriesDate }) => {
-    const endsBefore = series.get(seriesId ?? '')?.endsBefore;
-    return endsBefore && seriesDate && seriesDate >= endsBefore;
-  });
-  return without(sessions, ended);
+  return sessions.filter((session) => !isOutOfSeries(session, series.get(session.seriesId ?? '')));
 }
 
 /** Holds a player's ledger against some sessions and their marks as they stand now, so a repeat finds nothing to do. */

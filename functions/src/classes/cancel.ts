@@ -1,5 +1,5 @@
 import { seriesSessionsFrom } from '../../../domain/queries/classes';
-import { isUpcoming } from '../../../domain/sessions';
+import { asCanceled, isUpcoming } from '../../../domain/sessions';
 import type { classesCalls, Session } from '../../../types/classes';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
@@ -16,7 +16,7 @@ export async function cancelSessions(tx: Tx, sessions: Session[], cancelReason: 
   const scheduled = sessions.filter(({ status }) => status === 'scheduled');
   await saveSessions(
     tx,
-    scheduled.map((before) => ({ before, after: { ...before, status: 'canceled', cancelReason, cancelSeenBy: [] } })),
+    scheduled.map((before) => ({ before, after: asCanceled(before, cancelReason) })),
   );
   return { count: scheduled.length };
 }
@@ -37,6 +37,6 @@ export const restoreClass: Handler<typeof classesCalls.restoreClass> = ({ sessio
   transact(async (tx) => {
     const before = await tx.needOwn('sessions', sessionId, me.id);
     if (before.status === 'scheduled') return;
-    const after: Session = { ...before, status: 'scheduled', cancelReason: '', cancelSeenBy: [] };
+    const after: Session = { ...before, status: 'scheduled', cancelReason: '', cancelSeenBy: [], outOfSeries: false };
     await saveSessions(tx, await withoutClashes(tx, [{ before, after }], me));
   });

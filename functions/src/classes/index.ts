@@ -6,10 +6,11 @@ import { cancelRange, reopenRange } from './closures';
 import { createClass } from './create';
 import { cancelLeavingCoachsClasses, freeFutureSeats, relevelClasses } from './departures';
 import { extendDueSeries } from './extend';
+import { changeRepeat } from './repeat';
 import { updateClass } from './update';
 
 export const classes: Subject<ClassesRecords, typeof classesCalls> = {
-  calls: { createClass, updateClass, cancelClass, restoreClass, cancelRange, reopenRange },
+  calls: { createClass, updateClass, changeRepeat, cancelClass, restoreClass, cancelRange, reopenRange },
   jobs: { extendSeries: { every: 'night', run: extendDueSeries } },
   on: { playerLeft: freeFutureSeats, levelDeleted: relevelClasses },
   privacy: {
