@@ -6,7 +6,13 @@ import { askFirst, toast } from '../context/feedback';
 import { useLeave } from '../context/pane';
 import { leavingWords, passwordWords } from '../i18n/accountSettings';
 import { common } from '../i18n/common';
-import { changeAccount, changePassword, deleteOwnAccount, downloadOwnData } from '../services/ownAccount';
+import {
+  changeAccount,
+  changePassword,
+  deleteOwnAccount,
+  downloadOwnData,
+  requestNewEmail,
+} from '../services/ownAccount';
 import { preferencesStore, savePreferences, type Preferences } from '../services/preferences';
 import { discardPhoto, pickPhoto } from '../services/profilePhoto';
 import { endPushRegistration } from '../services/pushRegistration';
@@ -79,6 +85,16 @@ export const usePasswordForm = (): Form<{ password: string; newPassword: string 
     schema: passwordChangeSchema,
     onSubmit: ({ password, newPassword }) => changePassword(password, newPassword),
     onSaved: useFinish(passwordWords.changed),
+  });
+
+const emailChangeSchema = passwordSchema.shape({ email: credential.email() });
+
+export const useNewEmailForm = (onSent: (email: string) => void): Form<{ password: string; email: string }> =>
+  useForm({
+    initialValues: { password: '', email: '' },
+    schema: emailChangeSchema,
+    onSubmit: ({ password, email }) => requestNewEmail(password, email).then(() => email),
+    onSaved: onSent,
   });
 
 export type Leaving = 'download' | 'delete';

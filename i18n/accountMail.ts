@@ -18,6 +18,16 @@ export const accountMailWords = phrases({
     es: 'Si no lo has pedido tú, puedes ignorarlo.',
     pt: 'Se não foste tu a pedir, podes ignorar.',
   },
+  changedSubject: {
+    en: 'Your Canasto email address has changed',
+    es: 'Tu correo de Canasto ha cambiado',
+    pt: 'O teu email do Canasto foi alterado',
+  },
+  changed: {
+    en: 'Your account now uses {{email}}. If that was not you, sign in with your username, and change your password and your address.',
+    es: 'Tu cuenta usa ahora {{email}}. Si no has sido tú, entra con tu nombre de usuario y cambia la contraseña y el correo.',
+    pt: 'A tua conta usa agora {{email}}. Se não foste tu, entra com o teu nome de utilizador e altera a palavra-passe e o email.',
+  },
   sms: {
     en: '{{code}} is your Canasto code. It works for {{minutes}} minutes.',
     es: '{{code}} es tu código de Canasto. Sirve durante {{minutes}} minutos.',

@@ -47,6 +47,16 @@ export const accountRefusals = phrases({
     es: 'Esta dirección ya tiene cuenta. Inicia sesión o restablece la contraseña.',
     pt: 'Este endereço já tem conta. Inicia sessão ou repõe a palavra-passe.',
   },
+  addressTaken: {
+    en: 'Another account uses this address.',
+    es: 'Otra cuenta usa esta dirección.',
+    pt: 'Outra conta usa este endereço.',
+  },
+  sameAddress: {
+    en: 'That is already your address.',
+    es: 'Esa ya es tu dirección.',
+    pt: 'Esse já é o teu endereço.',
+  },
   signUpAgain: {
     en: 'That sign-up was never verified, so we removed it. Create your own account.',
     es: 'Ese registro nunca se verificó y lo hemos eliminado. Crea tu propia cuenta.',

@@ -23,6 +23,18 @@ export const ownProfileWords = phrases({
   },
 });
 
+export const newEmailWords = phrases({
+  title: { en: 'Change email', es: 'Cambiar correo', pt: 'Alterar email' },
+  address: { en: 'New email', es: 'Nuevo correo', pt: 'Novo email' },
+  hint: {
+    en: 'We send it a code. Nothing changes until you enter that.',
+    es: 'Te enviaremos un código. Nada cambia hasta que lo escribas.',
+    pt: 'Vamos enviar-te um código. Nada muda até o escreveres.',
+  },
+  send: { en: 'Send code', es: 'Enviar código', pt: 'Enviar código' },
+  changed: { en: 'Your email is changed.', es: 'Tu correo ha cambiado.', pt: 'O teu email foi alterado.' },
+});
+
 export const ownSettingsWords = phrases({
   title: { en: 'Settings', es: 'Ajustes', pt: 'Definições' },
   summary: {

@@ -53,6 +53,11 @@ export async function changePassword(password: string, newPassword: string): Pro
   await updatePassword(await confirmPassword(password), newPassword).catch(refuseAuth);
 }
 
+export async function requestNewEmail(password: string, email: string): Promise<void> {
+  await confirmPassword(password);
+  await call('changeEmail', { email });
+}
+
 export async function downloadOwnData(password: string): Promise<void> {
   await confirmPassword(password);
   await offerFile(await call('exportMyData', {}, MINUTE));

@@ -22,7 +22,7 @@ export const CODE_LIMITS = { lifeMinutes: 10, tries: 5, lockMinutes: 15 };
 /** How long an account may wait at each step before it is removed. */
 export const WAITING_DAYS = { verification: 2, consent: 30 };
 
-/** Export and deletion need the password to have been given this recently. */
+/** Export, deletion and a change of address need the password to have been given this recently. */
 export const RECENT_SIGN_IN = 5 * MINUTE;
 
 export const ACCOUNT_ALLOWANCES = {
@@ -61,6 +61,8 @@ export interface Account {
   createdAt: Instant;
   activatedAt?: Instant;
   guardianAnswer?: 'consented' | 'declined' | 'withdrawn';
+  /** The address that replaces `email` once the code sent to it is entered. */
+  newEmail?: string | null;
   /** The number that a code has confirmed. It counts while `phone` is the same. */
   confirmedPhone?: string;
   /** When a job next looks at an account that is waiting or closing. */
@@ -110,7 +112,7 @@ const locale = { language: field.choice(LANGUAGES), zone: field.zone() };
 
 export const ownSettingsSchema = object({ ...locale, notifyEmail: field.flag(), notifyPush: field.flag() });
 
-const CODE_PURPOSES = ['email', 'consent', 'phone'] as const;
+const CODE_PURPOSES = ['email', 'newEmail', 'consent', 'phone'] as const;
 export type CodePurpose = (typeof CODE_PURPOSES)[number];
 
 const purpose = field.choice(CODE_PURPOSES);
@@ -123,8 +125,10 @@ export const accountsCalls = {
   abandonSignUp: callable('signedIn', noInput).returns(),
   /** Without `resend` it sends only the first code, so that a screen can call it whenever it opens. */
   requestCode: callable('anyStatus', object({ purpose, resend: field.flag() })).returns<CodeTimes>(),
-  /** Only the code for the account's own email address gives a token. */
+  /** Only a code for an email address of the account's own gives a token. */
   verifyCode: callable('anyStatus', object({ purpose, code: credential.code() })).returns<{ token: string | null }>(),
+  /** Sends a code to the address. Entering it, as `newEmail`, makes the change. */
+  changeEmail: callable('active', object({ email: credential.email() })).returns(),
   changeGuardian: callable('anyStatus', object({ guardianEmail: credential.email() })).returns(),
   canConfirmPhone: callable('active', noInput).returns<boolean>(),
   resolveUsername: callable(

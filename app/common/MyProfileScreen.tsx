@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { EmailRow } from '../../components/accounts/EmailRow';
 import { OwnPortrait } from '../../components/accounts/OwnPortrait';
 import { PhoneConfirmation } from '../../components/accounts/PhoneConfirmation';
 import { PickOne } from '../../components/ui/Choices';
@@ -12,7 +13,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useT } from '../../hooks/useT';
 import { ownProfileWords as words } from '../../i18n/accountSettings';
 import { common, menuGroups, sideNames } from '../../i18n/common';
-import { signInWords } from '../../i18n/signIn';
 import { signUpWords } from '../../i18n/signUp';
 import { SIDES } from '../../types/basics';
 
@@ -37,7 +37,7 @@ export function MyProfileScreen(): ReactNode {
       <PickOne label={t(words.side)} options={sides} {...form.bind('side')} />
       <Section title={t(menuGroups.account)}>
         <RowPanel>
-          <Row icon="mail-outline" title={t(signInWords.email)} subtitle={me.email} />
+          <EmailRow />
           <Row icon="gift-outline" title={t(signUpWords.birthDate)} subtitle={format.date(me.birthDate)} />
           {me.guardianEmail ? (
             <Row icon="people-outline" title={t(signUpWords.guardianEmail)} subtitle={me.guardianEmail} />

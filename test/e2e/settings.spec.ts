@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { DEV_PASSWORD } from '../../dev/sample/people';
 import { inRoot } from '../../scripts/bundles';
-import { codeTextedTo } from '../support/accounts';
+import { codeSentTo, codeTextedTo, freshEmail } from '../support/accounts';
 import { button, DESKTOP, expect, openTab, press, test, text } from '../support/browser';
 import { inspect } from '../support/inspect';
 import { addCoach, addPlayer, addPlayerAccount, addSession, db, patch } from '../support/world';
@@ -64,10 +64,22 @@ test('a player changes their profile, photo, phone and settings, and is warned b
   await expect(page.getByRole('radio', { name: 'Claro' })).toBeChecked();
 });
 
-test('a coach changes their password, downloads their data and deletes their account', async ({ open }) => {
+test('a coach changes their email and password, downloads their data and deletes their account', async ({ open }) => {
   const coach = await addCoach();
   await addPlayer(coach, { name: 'Inês Muñoz' });
   const page = await open(coach, '/more');
+  const email = freshEmail();
+  await openRow(page, 'Profile');
+  await openRow(page, 'Email');
+  await page.getByLabel('New email').fill(email);
+  await page.getByLabel('Password').fill(DEV_PASSWORD);
+  await inspect(page, 'change-email');
+  await press(page, 'Send code');
+  await page.getByLabel('6-digit code').fill(await codeSentTo(email));
+  await expect(text(page, 'Your email is changed.')).toBeVisible();
+  await expect(text(page, email)).toBeVisible();
+  await press(page, 'Back');
+
   await openRow(page, 'Change password');
   await page.getByLabel('Current password').fill('not-my-password');
   await page.getByLabel('New password').fill('a-new-password');

@@ -22,6 +22,13 @@ export interface CodeTarget {
   to: string;
 }
 
+/** One thing that a signed-in account can prove with a code. */
+export interface Check {
+  target: CodeTarget;
+  send(): Promise<CodeTimes>;
+  redeem(code: string): Promise<void>;
+}
+
 /** A callable knows its caller's network address; a guardian's page does not. */
 type Sender = Context & { address?: string };
 

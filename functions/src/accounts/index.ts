@@ -6,6 +6,7 @@ import { changeGuardian, GUARDIAN_PAGE } from './consent';
 import { exportMyData } from './dataExport';
 import { deleteMyAccount, eraseAccount } from './deletion';
 import { guardianPage } from './guardianPage';
+import { changeEmail } from './newEmail';
 import { remindUsername, resolveUsername } from './recovery';
 import { abandonSignUp, completeSignUp } from './signUp';
 import { removeStrayLogins } from './strayLogins';
@@ -18,6 +19,7 @@ export const accounts: Subject<AccountsRecords, typeof accountsCalls> = {
     abandonSignUp,
     requestCode,
     verifyCode,
+    changeEmail,
     changeGuardian,
     canConfirmPhone: async (_, { sms }) => sms !== undefined,
     resolveUsername,

@@ -35,6 +35,12 @@ function letterFor(
 export const verificationMail = (account: Account, code: string): Mail =>
   letterFor(account, { subject: words.codeSubject, paragraphs: [words.hello, words.verify, words.notYou], code });
 
+export const emailChangedMail = (account: Account, email: string): Mail =>
+  letterFor(
+    { ...account, email },
+    { to: account.email, subject: words.changedSubject, paragraphs: [words.hello, words.changed] },
+  );
+
 export const claimMail = (reader: Reader, code: string): Mail =>
   letterFor(reader, { subject: words.codeSubject, paragraphs: [words.claim, words.verify, words.notYou], code });
 

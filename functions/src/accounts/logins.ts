@@ -23,6 +23,14 @@ export const deleteLogin = (uid: string): Promise<void> =>
       if (error.code !== 'auth/user-not-found') throw error;
     });
 
+/** It also ends the account's sessions, once their ID tokens run out. */
+export const moveLogin = (uid: string, email: string): Promise<unknown> =>
+  getAuth()
+    .updateUser(uid, { email, emailVerified: true })
+    .catch((error: { code?: string }) => {
+      throw error.code === 'auth/email-already-exists' ? refusal(accountRefusals, 'addressTaken') : error;
+    });
+
 export function requireRecentSignIn({ auth, now }: SignedInCall): void {
   if (now - auth.signedInAt > RECENT_SIGN_IN) throw refusal(accountRefusals, 'passwordNeeded');
 }

@@ -28,7 +28,7 @@ export const reviewAccounts = (context: Context): Promise<void> =>
     (account) => review(context, account),
   );
 
-const COPIED_ELSEWHERE = ['name', 'phone', 'side', 'photoUrl', 'zone'] as const;
+const COPIED_ELSEWHERE = ['name', 'email', 'phone', 'side', 'photoUrl', 'zone'] as const;
 
 export const accountChanged = trigger({
   collection: 'users',

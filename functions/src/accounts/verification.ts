@@ -9,22 +9,15 @@ import { applicantRefusals } from '../../../i18n/signUp';
 import { translator } from '../../../i18n/translate';
 import { CODE_LIMITS, type accountsCalls, type CodePurpose } from '../../../types/accounts';
 import { refusal } from '../../../types/contract';
-import type { CodeTimes } from '../../../types/signUp';
 import type { AccountCall, Handler } from '../core/callable';
 import type { Context } from '../core/context';
-import { redeemCode, sendCode, sentCodeTimes, type CodeTarget } from './codes';
+import { redeemCode, sendCode, sentCodeTimes, type Check, type CodeTarget } from './codes';
 import { askGuardian, consentTarget, giveConsent } from './consent';
 import { closeUnverified } from './deletion';
 import { verificationMail } from './letters';
 import { needLogin } from './logins';
+import { newEmailCheck } from './newEmail';
 import { settleStatus } from './status';
-
-/** One thing that a signed-in account can prove with a code. */
-interface Check {
-  target: CodeTarget;
-  send(): Promise<CodeTimes>;
-  redeem(code: string): Promise<void>;
-}
 
 /** Verifies an account's address with a code that went to it. */
 export async function proveEmail(context: Context, userId: string, target: CodeTarget, code: string): Promise<void> {
@@ -78,6 +71,7 @@ function phoneCheck(call: AccountCall): Check {
 
 const CHECKS: Record<CodePurpose, (call: AccountCall) => Check | Promise<Check>> = {
   email: emailCheck,
+  newEmail: newEmailCheck,
   consent: consentCheck,
   phone: phoneCheck,
 };
@@ -91,5 +85,6 @@ export const verifyCode: Handler<typeof accountsCalls.verifyCode> = async ({ pur
   const { redeem } = await CHECKS[purpose](call);
   await redeem(code);
   // A token counts as a fresh sign-in, which a guardian's or a phone's code must not stand for.
-  return { token: purpose === 'email' ? await getAuth().createCustomToken(call.me.id) : null };
+  const isOwnMailbox = purpose === 'email' || purpose === 'newEmail';
+  return { token: isOwnMailbox ? await getAuth().createCustomToken(call.me.id) : null };
 };

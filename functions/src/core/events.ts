@@ -11,7 +11,7 @@ export interface SessionChange {
 export interface Events {
   /** An account has become active for the first time. */
   accountActivated: { account: Account };
-  /** Its owner changed their name, phone, side, photo or zone. */
+  /** Its owner changed their name, email, phone, side, photo or zone. */
   accountEdited: { account: Account };
   /** An account has been attached to a roster entry. */
   playerJoined: { player: Player; account: Account };
