@@ -6,6 +6,7 @@ import { toggled } from '../../domain/lists';
 import { wallTimeAt } from '../../domain/time';
 import { cellAt, painted, type Cell, type GridPoint } from '../../domain/weekGrid';
 import { hapticTick } from '../../hooks/device';
+import { useDragSurface } from '../../hooks/useDragSurface';
 import type { Binding } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { themed } from '../../hooks/usePalette';
@@ -28,6 +29,7 @@ export function PaintGrid({ hours, value, onChange }: { hours: number[] } & Bind
   const [preview, setPreview] = useState<Cell[]>();
   // Gesture events can follow each other faster than React renders.
   const [stroke] = useState(() => createStore(() => ({ from: { row: 0, column: 0 }, dragged: false })));
+  const surface = useDragSurface(() => stroke.getState().dragged);
   const grid = hours.map((hour) => format.weekdays.map((weekday) => cellAt(weekday, hour)));
   const dayNames = format.weekdays.map((weekday) => format.weekday(weekday, 'dddd'));
   const hourNames = hours.map((hour) => format.wallTime(wallTimeAt(hour * 60)));
@@ -45,7 +47,6 @@ export function PaintGrid({ hours, value, onChange }: { hours: number[] } & Bind
   // A browser also clicks the cell on which a drag began.
   function press(cell: Cell): void {
     if (!stroke.getState().dragged) change(toggled(value, cell));
-    stroke.setState({ dragged: false });
   }
 
   const drag = Gesture.Pan()
@@ -57,6 +58,7 @@ export function PaintGrid({ hours, value, onChange }: { hours: number[] } & Bind
     .onEnd((touch, completed) => {
       if (completed) change(painted(value, grid, stroke.getState().from, pointAt(touch)));
       setPreview(undefined);
+      setTimeout(() => stroke.setState({ dragged: false }));
     });
 
   return (
@@ -77,7 +79,7 @@ export function PaintGrid({ hours, value, onChange }: { hours: number[] } & Bind
           ))}
         </Line>
         <GestureDetector gesture={drag}>
-          <View collapsable={false} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          <View ref={surface} collapsable={false} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
             {grid.map((cells, row) => (
               <Line key={row} gap="none">
                 {cells.map((cell, column) => {

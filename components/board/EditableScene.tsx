@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { Projection } from '../../domain/board/projection';
 import type { BoardEditing } from '../../hooks/useBoardEditing';
 import { useCourtGesture } from '../../hooks/useCourtGesture';
+import { useDragSurface } from '../../hooks/useDragSurface';
 import { ItemTargets } from './ItemTargets';
 import { LiveArrows } from './LiveArrows';
 import { PathHandles } from './PathHandles';
@@ -12,10 +13,11 @@ import { Scene } from './Scene';
 export function EditableScene({ editing, projection }: { editing: BoardEditing; projection: Projection }): ReactNode {
   const { board, step, playback } = editing;
   const { gesture, hold, dragged, stroke } = useCourtGesture(editing, projection);
+  const surface = useDragSurface();
   const isIdle = playback.mode === 'resting' && !hold;
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false}>
+      <View ref={surface} collapsable={false}>
         <Scene
           board={board}
           playback={playback}

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { within } from '../../domain/board/court';
+import { useDragSurface } from '../../hooks/useDragSurface';
 import { themed } from '../../hooks/usePalette';
 import type { Playback } from '../../hooks/usePlayback';
 import { useShortcuts } from '../../hooks/useShortcuts';
@@ -21,6 +22,7 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
   const { time, duration, pause, stepIndex } = playback;
   const [travel, setTravel] = useState(1);
   const [focused, setFocused] = useState(false);
+  const surface = useDragSurface();
 
   function jump(milliseconds: number): void {
     pause();
@@ -54,6 +56,7 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
   return (
     <GestureDetector gesture={drag}>
       <View
+        ref={surface}
         accessible
         role="slider"
         tabIndex={0}

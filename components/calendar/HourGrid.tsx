@@ -39,7 +39,7 @@ export function HourGrid({ columns, blocks, divided, onPressEmpty, onSwipe }: Ho
   const count = columns.length;
   const columnWidth = (width - axisWidth) / count;
   const { dragged, holding, handlers } = useBlockDrag(count, columnWidth);
-  const swipe = useSwipe(dragged ? undefined : onSwipe);
+  const swipe = useSwipe(dragged !== undefined, onSwipe);
 
   return (
     <View {...swipe} style={[styles.grid, !wide && styles.toEdges]}>

@@ -1,6 +1,7 @@
 import { unavailableAfter } from '../../domain/queries/availability';
 import { coachSessions } from '../../domain/queries/classes';
 import { button, expect, press, test, text } from '../support/browser';
+import { dragFinger } from '../support/fingers';
 import { inspect } from '../support/inspect';
 import {
   addCoach,
@@ -146,18 +147,15 @@ test('a player paints their week and marks a day away, and the coach plans aroun
   const phone = await open(ana, '/availability', { hasTouch: true });
   const stored = async () => (await db.get('availability', ana.id))?.ranges;
 
-  await radio(phone, 'Morning').click();
-  await cell(phone, 'Monday 11:00').tap();
-  await expect.poll(stored).toEqual(['1 11:00-12:00']);
-  await phone.getByRole('radio', { name: 'Evening' }).click();
   const [from, to] = [await middleOf(cell(phone, 'Tuesday 20:00')), await middleOf(cell(phone, 'Wednesday 17:00'))];
-  const touches = await phone.context().newCDPSession(phone);
-  await touches.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-  for (const point of [{ ...from, y: from.y - 30 }, { ...from, y: to.y }, to])
-    await touches.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  await touches.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await dragFinger(phone, [from, { ...from, y: from.y - 30 }, { ...from, y: to.y }, to]);
+  await radio(phone, 'Morning').tap();
+  await cell(phone, 'Monday 11:00').tap();
   await expect.poll(stored).toEqual(['1 11:00-12:00', '2 17:00-21:00', '3 17:00-21:00']);
-  await cell(phone, 'Wednesday 17:00').dragTo(cell(phone, 'Wednesday 19:00'), { steps: 5 });
+  await phone.getByRole('radio', { name: 'Evening' }).click();
+  await cell(phone, 'Wednesday 17:00').dragTo(cell(phone, 'Wednesday 18:00'), { steps: 5 });
+  await expect.poll(stored).toContain('3 19:00-21:00');
+  await cell(phone, 'Wednesday 19:00').press('Space');
   await expect.poll(stored).toEqual(['1 11:00-12:00', '2 17:00-21:00', '3 20:00-21:00']);
 
   await text(phone, 'Add unavailable dates').click();

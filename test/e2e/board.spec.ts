@@ -6,6 +6,7 @@ import { timesOf } from '../../domain/board/timeline';
 import { exercisesOf } from '../../domain/queries/library';
 import { sampleExercise } from '../support/boards';
 import { button, DESKTOP, expect, press, test, text } from '../support/browser';
+import { dragFinger } from '../support/fingers';
 import { addCoach, db, freshId, put } from '../support/world';
 
 const at = (x, y) => ({ x, y });
@@ -16,13 +17,6 @@ async function dragMouse(page, [first, ...rest]) {
   await page.mouse.down();
   for (const { x, y } of rest) await page.mouse.move(x, y);
   await page.mouse.up();
-}
-
-async function dragFinger(page, [first, ...rest]) {
-  const device = await page.context().newCDPSession(page);
-  await device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [first] });
-  for (const point of rest) await device.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Checks where pieces are drawn, in metres. */

@@ -1,5 +1,6 @@
 import { button, DESKTOP, expect, press, test, text } from '../support/browser';
 import { addMondays, blocks, choose, storedClasses, storedStarts, timetableOf } from '../support/calendar';
+import { dragFinger, straight } from '../support/fingers';
 import { inspect } from '../support/inspect';
 import { addCoach, addPlayer, addSession, madrid, setClock } from '../support/world';
 
@@ -21,16 +22,6 @@ async function dragWithMouse(page, block, { days = 0, hours = 0, atEnd }) {
   await page.mouse.down();
   await page.mouse.move(x + across, y + hours * HOUR, { steps: 6 });
   await page.mouse.up();
-}
-
-async function slideFinger(page, from, by, beforeMoving = async () => {}) {
-  const device = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => device.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', from);
-  await beforeMoving();
-  for (const part of [0.25, 0.5, 0.75, 1])
-    await touch('touchMove', { x: from.x + by.x * part, y: from.y + by.y * part });
-  await touch('touchEnd');
 }
 
 test.beforeEach(() => setClock(madrid('2027-02-01 09:00')));
@@ -83,20 +74,24 @@ test('on a phone, a swipe turns the page and a long press picks a class up', asy
   const coach = await addCoach();
   await addSession(coach, { start: madrid('2027-02-11 10:00') });
   const page = await open(coach, '/', { hasTouch: true, isMobile: true });
+  const showing = (times) => () => expect(text(page, new RegExp(`^${times}$`))).toBeVisible();
+  const heldAt = (times) => ({ afterLanding: showing(times) });
 
   await expect(text(page, 'No classes this week')).toBeVisible();
-  await slideFinger(page, { x: 300, y: 500 }, { x: -160, y: 0 });
-  const held = (times) => () => expect(text(page, new RegExp(`^${times}$`))).toBeVisible();
+  await dragFinger(page, straight({ x: 300, y: 500 }, { x: -160 }));
+  await button(page, 'Next week').tap();
+  await expect(button(page, 'Mon 15 Feb')).toBeVisible();
+  await button(page, 'Previous week').tap();
   const start = await pointOn(blocks(page, 'Net play', 'Thu 11 Feb'));
-  await slideFinger(page, start, { x: -(await dayWidth(page)), y: 2 * HOUR }, held('10:00–11:00'));
+  await dragFinger(page, straight(start, { x: -(await dayWidth(page)), y: 2 * HOUR }), heldAt('10:00–11:00'));
   await expect(text(page, 'Now Wed 10 Feb, 12:00–13:00')).toBeVisible();
   expect(await storedStarts(coach)).toEqual(['2027-02-10T11:00']);
 
   const end = await pointOn(blocks(page, 'Net play'), { atEnd: true });
-  await slideFinger(page, end, { x: 0, y: HOUR }, held('12:00–13:00'));
+  await dragFinger(page, straight(end, { y: HOUR }), heldAt('12:00–13:00'));
   await expect(text(page, 'Now Wed 10 Feb, 12:00–14:00')).toBeVisible();
 
-  await slideFinger(page, await pointOn(blocks(page, 'Net play')), { x: 0, y: 0 }, held('12:00–14:00'));
+  await dragFinger(page, straight(await pointOn(blocks(page, 'Net play')), {}), heldAt('12:00–14:00'));
   await blocks(page, 'Net play').tap();
   await expect(button(page, 'Edit class')).toBeVisible();
 });
