@@ -35,11 +35,11 @@ export function HourGrid({ columns, blocks, divided, onPressEmpty, onSwipe }: Ho
   const wide = useWide();
   const { twelveHour } = useFormat();
   const axisWidth = wide ? 48 : twelveHour ? 34 : 22;
-  const { width, scroller } = useGridScroll(columns, blocks);
+  const { width, edges, scroller } = useGridScroll(columns, blocks);
   const count = columns.length;
   const columnWidth = (width - axisWidth) / count;
-  const { dragged, holding, handlers } = useBlockDrag(count, columnWidth);
-  const swipe = useSwipe(dragged !== undefined, onSwipe);
+  const { dragged, holding, handlers } = useBlockDrag(count, columnWidth, edges);
+  const swipe = useSwipe(onSwipe, dragged !== undefined);
 
   return (
     <View {...swipe} style={[styles.grid, !wide && styles.toEdges]}>

@@ -1,12 +1,14 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 import isEqual from 'react-fast-compare';
 import { draggedPlace, type GridPlace, type Grip } from '../../domain/hourGrid';
 import { hapticTick } from '../../hooks/device';
 import { MINUTE_HEIGHT, type GridBlock } from './gridModel';
+import type { EdgeScroll } from './useGridScroll';
 
 /** A hand that moves less than this is still clicking. */
 export const SLOP = 6;
+const SCROLL_EVERY_MS = 50;
 
 export interface PagePoint {
   pageX: number;
@@ -38,37 +40,53 @@ interface BlockDrag {
 const placeOf = ({ column, from, to }: GridPlace): GridPlace => ({ column, from, to });
 
 /** One responder serves all of a grid's blocks, so that a busy week costs no more to draw for being movable. */
-export function useBlockDrag(columnCount: number, columnWidth: number): BlockDrag {
+export function useBlockDrag(columnCount: number, columnWidth: number, edges: EdgeScroll): BlockDrag {
   const held = useRef<Hold>(undefined);
+  /** Where the hand is, and where the grid was when it began to move. */
+  const hand = useRef<PagePoint & { firstTop: number }>(undefined);
   const [dragged, setDragged] = useState<BlockDrag['dragged']>();
 
   function placeAt({ block, grip, pageX, pageY }: Hold, point: PagePoint): GridPlace {
-    const by = { columns: (point.pageX - pageX) / columnWidth, minutes: (point.pageY - pageY) / MINUTE_HEIGHT };
-    return draggedPlace(block, grip, by, columnCount);
+    const scrolled = hand.current ? edges.topMinute() - hand.current.firstTop : 0;
+    const minutes = (point.pageY - pageY) / MINUTE_HEIGHT + scrolled;
+    return draggedPlace(block, grip, { columns: (point.pageX - pageX) / columnWidth, minutes }, columnCount);
   }
 
   const isAwayFromHold = ({ nativeEvent }: GestureResponderEvent): boolean =>
     held.current !== undefined && distanceBetween(held.current, nativeEvent) > SLOP;
 
-  function follow({ nativeEvent }: GestureResponderEvent): void {
+  function follow({ pageX, pageY }: PagePoint): void {
     if (!held.current) return;
-    const place = placeAt(held.current, nativeEvent);
+    hand.current = { pageX, pageY, firstTop: hand.current?.firstTop ?? edges.topMinute() };
+    const place = placeAt(held.current, hand.current);
     if (isEqual(place, dragged?.place)) return;
     hapticTick();
     setDragged({ block: held.current.block, place });
   }
 
+  // Only towards where the hand has gone, so that a block at an edge can still be dragged sideways.
+  const scrollAtEdge = useEffectEvent(() => {
+    if (!held.current || !hand.current) return;
+    const travelled = hand.current.pageY - held.current.pageY;
+    if (Math.abs(travelled) > 2 * SLOP) edges.nudge(hand.current.pageY, Math.sign(travelled));
+    follow(hand.current);
+  });
+  const isDragging = dragged !== undefined;
+  useEffect(() => {
+    const timer = isDragging ? setInterval(() => scrollAtEdge(), SCROLL_EVERY_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [isDragging]);
+
   function letGo(): void {
-    held.current = undefined;
+    held.current = hand.current = undefined;
     setDragged(undefined);
   }
 
   function drop({ nativeEvent }: GestureResponderEvent): void {
     const hold = held.current;
+    const place = hold && placeAt(hold, nativeEvent);
     letGo();
-    if (!hold) return;
-    const place = placeAt(hold, nativeEvent);
-    if (!isEqual(place, placeOf(hold.block))) hold.block.onMove?.(place);
+    if (place && !isEqual(place, placeOf(hold.block))) hold.block.onMove?.(place);
   }
 
   return {
@@ -90,7 +108,7 @@ export function useBlockDrag(columnCount: number, columnWidth: number): BlockDra
         return false;
       },
       onMoveShouldSetResponderCapture: isAwayFromHold,
-      onResponderMove: follow,
+      onResponderMove: ({ nativeEvent }) => follow(nativeEvent),
       onResponderRelease: drop,
       onResponderTerminationRequest: () => false,
       onResponderTerminate: letGo,

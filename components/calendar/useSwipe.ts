@@ -7,7 +7,7 @@ const BEGINS_AT = 16;
 const COUNTS_AT = 48;
 
 /** Props for a view that turns a page when swiped sideways, unless something in it is being dragged: 1 is onwards. */
-export function useSwipe(isDragging: boolean, onSwipe?: (direction: 1 | -1) => void): ViewProps & RefAttributes<View> {
+export function useSwipe(onSwipe?: (direction: 1 | -1) => void, isDragging = false): ViewProps & RefAttributes<View> {
   const start = useRef<PagePoint>({ pageX: 0, pageY: 0 });
   const isSwiping = useRef(false);
   return {

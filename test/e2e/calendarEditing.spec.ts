@@ -70,7 +70,7 @@ test('on a computer, a class is dragged and stretched, with clash checks and a c
   await expect(page.getByRole('complementary')).toContainText('Lobs');
 });
 
-test('on a phone, a swipe turns the page and a long press picks a class up', async ({ open }) => {
+test('on a phone, a swipe turns the page, a long press picks a class up, and an edge scrolls', async ({ open }) => {
   const coach = await addCoach();
   await addSession(coach, { start: madrid('2027-02-11 10:00') });
   const page = await open(coach, '/', { hasTouch: true, isMobile: true });
@@ -94,6 +94,14 @@ test('on a phone, a swipe turns the page and a long press picks a class up', asy
   await dragFinger(page, straight(await pointOn(blocks(page, 'Net play')), {}), heldAt('12:00–14:00'));
   await blocks(page, 'Net play').tap();
   await expect(button(page, 'Edit class')).toBeVisible();
+
+  await press(page, 'Back');
+  const noon = await pointOn(blocks(page, 'Net play'));
+  await dragFinger(page, straight(noon, { y: 100 - noon.y }), {
+    ...heldAt('12:00–14:00'),
+    beforeLifting: showing('00:00–02:00'),
+  });
+  await expect(text(page, 'Now Wed 10 Feb, 00:00–02:00')).toBeVisible();
 });
 
 test('a phone and a computer that edit one class end up showing the same', async ({ open }) => {
