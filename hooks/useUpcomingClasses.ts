@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useMe } from '../context/account';
 import { classAtHand, nowOrNext } from '../domain/calendar';
 import { coachSessions, playerSessions, sessionsWithPlayer } from '../domain/queries/classes';
 import { dateOf, daySpan, weekStartOf } from '../domain/time';
+import { currentTime } from '../services/adapters';
 import type { Instant, Span } from '../types/basics';
-import type { Session } from '../types/classes';
+import type { PlaceChoice, Session } from '../types/classes';
 import type { Player } from '../types/roster';
 import { useFormat } from './useFormat';
 import { mapLive, useLiveList, type Live } from './useLive';
@@ -30,6 +32,13 @@ export function useNowOrNextClass(now: Instant): Session | undefined {
   const later = week && !found ? coachSessions(id, onwardsFrom(weekEnd), LOOK_AHEAD.coach) : null;
   const { data: beyond = [] } = useLiveList(later, { persist: true });
   return found ?? nowOrNext(beyond, now);
+}
+
+/** Most coaches teach at one club: that of their next class. It is fixed as a form opens, or it would count as an edit. */
+export function useUsualPlace(): PlaceChoice {
+  const [openedAt] = useState(currentTime);
+  const [clubId] = useState(useNowOrNextClass(openedAt)?.place?.clubId);
+  return clubId ? { clubId, courtId: null } : null;
 }
 
 /** Whether the coach is known to have no class on any date. */

@@ -11,7 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLiveRecord } from '../../hooks/useLive';
 import { useParams } from '../../hooks/useParams';
 import { useT } from '../../hooks/useT';
-import { useNowOrNextClass } from '../../hooks/useUpcomingClasses';
+import { useUsualPlace } from '../../hooks/useUpcomingClasses';
 import { calendarWords } from '../../i18n/calendar';
 import { editorWords } from '../../i18n/classEditor';
 import { classRefusals } from '../../i18n/classRefusals';
@@ -23,8 +23,7 @@ export function NewClassScreen(): ReactNode {
   const navigation = useNavigation();
   const params = useParams<'NewClass'>();
   const [openedAt] = useState(currentTime);
-  // Most coaches teach at one club. It is fixed as the editor opens, since a later change would count as an edit.
-  const [clubId] = useState(useNowOrNextClass(openedAt)?.place?.clubId);
+  const clubId = useUsualPlace()?.clubId;
 
   // The calendar turns to the new class. Any other screen that opened the editor is left as it was.
   const form = useNewClassForm(draftFromAddress({ clubId, ...params }, openedAt, zone), (first) => {

@@ -4,10 +4,10 @@ import { slotsIn, spanFrom } from '../../domain/freeTime';
 import { useAnswer, useCall } from '../../hooks/useCall';
 import { useAnnounceBooking } from '../../hooks/useRequestActions';
 import { useT } from '../../hooks/useT';
+import { useUsualPlace } from '../../hooks/useUpcomingClasses';
 import { requestWords as words } from '../../i18n/requests';
 import type { ClassRequest } from '../../types/availability';
 import type { Instant } from '../../types/basics';
-import type { PlaceChoice } from '../../types/classes';
 import { PlacePicker } from '../clubs/PlacePicker';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
@@ -25,7 +25,7 @@ interface AnswerSheetProps {
 /** Confirms a new class, with its court. It closes with its request's card. */
 export function AcceptSheet({ request, onClose }: AnswerSheetProps): ReactNode {
   const t = useT();
-  const [place, setPlace] = useState<PlaceChoice>(null);
+  const [place, setPlace] = useState(useUsualPlace());
   const { run, busy, failure } = useCall('acceptRequest', { inline: true, onDone: useAnnounceBooking() });
   const footer = (
     <>
@@ -46,7 +46,7 @@ export function SuggestSheet({ request, onClose }: AnswerSheetProps): ReactNode 
   const t = useT();
   const freeTime = useAnswer('myFreeTime', {});
   const [start, setStart] = useState<Instant>();
-  const [place, setPlace] = useState<PlaceChoice>(null);
+  const [place, setPlace] = useState(useUsualPlace());
   const { run, busy, failure } = useCall('suggestTime', { inline: true, onDone: onClose });
   const footer = (
     <>
