@@ -1,4 +1,5 @@
 import { createElement, type ReactNode } from 'react';
+import { FirstSteps } from '../../components/accounts/FirstSteps';
 import { OperatorLinks } from '../../components/accounts/OperatorLinks';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { TabScreen } from '../../components/shell/TabScreen';
@@ -16,6 +17,7 @@ export function MoreScreen(): ReactNode {
   const entriesOf = grouped(menuFor(me.role), ({ group }): string => group);
   return (
     <TabScreen title={t(tabNames.More)} subtitle={dotted(me.name, `@${me.username}`)} width="form">
+      <FirstSteps />
       {Object.entries(menuGroups)
         .filter(([group]) => entriesOf.has(group))
         .map(([group, title]) => (

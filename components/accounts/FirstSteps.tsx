@@ -18,6 +18,8 @@ function Checklist(): ReactNode {
 
   const steps = Object.entries(done) as [FirstStep, boolean][];
   const doneCount = steps.filter(([, isDone]) => isDone).length;
+  if (doneCount === steps.length) return null;
+
   const open: Record<FirstStep, () => void> = {
     levels() {
       reviewLevels();
@@ -55,7 +57,8 @@ function Checklist(): ReactNode {
   );
 }
 
-/** A new coach's checklist, beside the calendar's empty state. Nothing once dismissed. */
+/** A new coach's checklist. Nothing once it is done or dismissed. */
 export function FirstSteps(): ReactNode {
-  return !useMe().firstStepsHidden && <Checklist />;
+  const { role, firstStepsHidden } = useMe();
+  return role === 'coach' && !firstStepsHidden && <Checklist />;
 }

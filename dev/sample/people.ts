@@ -43,6 +43,7 @@ export const sampleAccount = (given: Pick<Account, 'id' | 'name' | 'role'> & Par
   playerIds: [],
   coachIds: [],
   createdAt: Date.now(),
+  firstStepsHidden: true,
   ...given,
 });
 
