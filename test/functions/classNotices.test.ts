@@ -1,4 +1,5 @@
 import { coachSessions } from '../../domain/queries/classes';
+import { parcelsTo } from '../../domain/queries/notices';
 import { markId } from '../../domain/sessions';
 import { classes } from '../../functions/src/classes';
 import { digest } from '../../functions/src/core/secrets';
@@ -7,7 +8,7 @@ import { releaseDueEntries } from '../../functions/src/notices/outbox';
 import { sendReminders } from '../../functions/src/notices/reminders';
 import { callHere, contextHere } from '../support/inProcess';
 import { noticesOf } from '../support/notices';
-import { mailTo } from '../support/server';
+import { eventually, mailTo } from '../support/server';
 import { addCoach, addSession, addStudent, db, freshId, madrid, patch, put, setClock } from '../support/world';
 
 const PLACE = { clubId: freshId('club'), clubName: 'Club Norte', courtId: null, courtName: 'Court 2' };
@@ -135,6 +136,23 @@ describe('reminders', () => {
     expect(await remindersAt('2029-02-12 06:00')).toEqual([]);
     await patch('sessions', left.id, { playerIds: [] });
     expect(await remindersAt('2029-02-12 08:00')).toEqual(['Mon 12 Feb, 09:00']);
+  });
+
+  test('of classes that start together do not wait for each other’s mail, and go once each', async () => {
+    const addresses = await Promise.all(
+      [1, 2, 3].map(async () => {
+        const colleague = await addCoach();
+        const student = await addStudent(colleague);
+        await addSession(colleague, { start: madrid('2029-02-26 18:00'), playerIds: [student.player.id] });
+        return student.account.email;
+      }),
+    );
+    const sent = [];
+    const send = ({ to }) => sent.push(to) && eventually(() => expect(sent).toHaveLength(3));
+    await setClock(madrid('2029-02-26 12:00'));
+    await sendReminders(await contextHere({ mail: { send } }));
+    expect(sent.sort()).toEqual(addresses.sort());
+    expect((await Promise.all(addresses.map((address) => db.find(parcelsTo(address, 1))))).flat()).toEqual([]);
   });
 
   test('can be switched off', async () => {

@@ -17,6 +17,8 @@ import { sendParcels } from './parcels';
 
 const SCAN = 'latest';
 const SESSIONS_A_TRANSACTION = 100;
+/** Most classes start on the hour, so their reminders fall due together. Each of these holds a connection for mail. */
+const CLASSES_AT_ONCE = 10;
 
 /** A class that moves is reminded of again. */
 const reminderId = ({ id, start }: Session): string => `${id}_${start}`;
@@ -104,5 +106,6 @@ export async function sendReminders(context: Context): Promise<void> {
   await drain(
     (limit) => context.db.find(remindersDue(context.now, limit)),
     async ({ id }) => sendParcels(context, await context.transact((tx) => remind(tx, context, id))),
+    { atOnce: CLASSES_AT_ONCE },
   );
 }
