@@ -16,6 +16,8 @@ export interface BackendOptions {
 /** Stops the Google libraries from looking for a cloud machine's metadata server. */
 export const OFF_CLOUD = { METADATA_SERVER_DETECTION: 'none', GCE_METADATA_HOST: `${LOOPBACK}:9` };
 
+export const runFolder = (shift: number): string => inRoot('.canasto', `run-${shift}`);
+
 export const runJobs = (ports: Ports, which: string): Promise<boolean> =>
   answers(`${functionsOrigin(LOOPBACK, ports)}/runJobs?run=${which}`);
 
@@ -66,7 +68,7 @@ export async function startBackend({ shift, lanHost, dataFolder }: BackendOption
 
   bundleRules();
   await bundleDevFunctions();
-  const folder = inRoot('.canasto', `run-${shift}`);
+  const folder = runFolder(shift);
   const env = { ...cliEnvironment(folder), CANASTO_HOST: lanHost ?? LOOPBACK, CANASTO_PORT_SHIFT: String(shift) };
   const emulators = startService(
     'firebase',
@@ -78,6 +80,7 @@ export async function startBackend({ shift, lanHost, dataFolder }: BackendOption
     env,
     join(folder, 'emulators.log'),
   );
+  writeFileSync(join(folder, 'emulators.pid'), String(emulators.pid));
   const inbox = startService(
     inRoot('node_modules/.bin/maildev'),
     ['--smtp', `${ports.smtp}`, '--web', `${ports.inbox}`, '--ip', LOOPBACK, '--web-ip', LOOPBACK],

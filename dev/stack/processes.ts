@@ -9,6 +9,7 @@ import { inRoot } from '../../scripts/bundles';
 export class SetupProblem extends Error {}
 
 export interface Service {
+  pid?: number;
   /** Polls until `isUp` holds, and gives up if the process ends first. */
   until(isUp: () => Promise<boolean>): Promise<void>;
   stop(): Promise<void>;
@@ -29,6 +30,7 @@ export function startService(command: string, args: string[], env: Record<string
   });
   const exited = once(child, 'exit');
   const service: Service = {
+    pid: child.pid,
     async until(isUp) {
       const giveUpAt = Date.now() + START_MS;
       while (!(await isUp())) {

@@ -1,9 +1,9 @@
-import { coachSessions } from '../../domain/queries/classes';
 import { levelsOf } from '../../domain/queries/roster';
+import { markId } from '../../domain/sessions';
 import { button, DESKTOP, expect, press, test, text } from '../support/browser';
-import { addCoach, addLevel, addPlayer, db, patch } from '../support/world';
-
-const classesOf = (coach) => db.find(coachSessions(coach.id, { start: 0, end: 9e12 }));
+import { storedClasses } from '../support/calendar';
+import { callsBegun, killFunctions, whileFirestoreIsStopped } from '../support/outages';
+import { addCoach, addLevel, addPlayer, addSession, db, patch } from '../support/world';
 
 test('a call that never arrives, and one whose answer is lost, keep the form and end as one class', async ({
   open,
@@ -19,10 +19,10 @@ test('a call that never arrives, and one whose answer is lost, keep the form and
 
   await page.route('**/api/createClass', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await press(page, 'Retry');
-  await expect.poll(() => classesOf(coach)).toHaveLength(1);
+  await expect.poll(() => storedClasses(coach)).toHaveLength(1);
   await press(page, 'Retry');
   await expect(page.getByLabel('Title')).toBeHidden();
-  expect(await classesOf(coach)).toHaveLength(1);
+  expect(await storedClasses(coach)).toHaveLength(1);
 });
 
 test('a write that Firestore leaves unanswered offers Retry, and a double tap and a retry store it once', async ({
@@ -58,6 +58,36 @@ test('a write that the rules refuse shows an error and rolls back', async ({ ope
   await press(page, 'Close');
   await press(page, 'Discard');
   await expect(button(page, 'Reorder Beginner')).toBeVisible();
+});
+
+test('Firestore stops and the functions die in the middle of work, and a mark and a class each arrive once', async ({
+  open,
+}) => {
+  const coach = await addCoach();
+  const player = await addPlayer(coach);
+  const session = await addSession(coach, { playerIds: [player.id] });
+  const [court, desk] = await Promise.all([
+    open(coach, `/classes/${session.id}/attendance`),
+    open(coach, '/classes/new'),
+  ]);
+  const late = court.getByRole('radio', { name: 'Late' });
+  await Promise.all([late.waitFor(), desk.getByLabel('Title').fill('Lobs')]);
+
+  await whileFirestoreIsStopped(async () => {
+    await late.click();
+    await expect(late).toBeChecked();
+    const before = callsBegun();
+    await press(desk, 'Save');
+    await expect.poll(callsBegun).toBeGreaterThan(before);
+    killFunctions();
+    await expect(text(desk, 'The server is not answering')).toBeVisible({ timeout: 40_000 });
+    await expect(desk.getByLabel('Title')).toHaveValue('Lobs');
+  });
+
+  await expect.poll(() => db.get('marks', markId(session.id, player.id))).toMatchObject({ status: 'late' });
+  await press(desk, 'Retry');
+  await expect(desk.getByLabel('Title')).toBeHidden();
+  expect(await storedClasses(coach)).toMatchObject([{ title: 'Lobs' }, { title: 'Net play' }]);
 });
 
 test('an address opens above its own tab, Space works a switch, and the page names its language', async ({ open }) => {

@@ -8,7 +8,7 @@ export { DESKTOP, expect, signIn };
 
 /** The browser logs every refused or failed request, and Firestore logs lost connections. */
 const EXPECTED_NOISE =
-  /Failed to load resource|@firebase\/firestore|blocked by Playwright|cleardot\.gif.*Content Security Policy/;
+  /Failed to load resource|blocked by CORS|@firebase\/firestore|blocked by Playwright|cleardot\.gif.*Content Security Policy/;
 
 /** Screens under the current one stay in the page, so these find only what shows. */
 export const text = (page, words) => page.getByText(words).and(page.locator(':visible:not([aria-hidden=true] *)'));
@@ -16,10 +16,19 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const press = (page, name) => button(page, name).last().click();
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+/** Runs in the page. A button that can be busy submits something, and gets a second click before it can say so. */
+function doubleEverySubmit() {
+  addEventListener(
+    'click',
+    ({ isTrusted, target }) => isTrusted && target.closest?.('button[aria-busy]')?.click(),
+    true,
+  );
+}
+
 export const test = base.extend({
   /**
    * `open(account, path, contextOptions)` gives a page in a browser of its own, signed in unless the account is null.
-   * The test fails if a page logs an error or a warning, or calls another host.
+   * Every submit is tapped twice. The test fails if a page logs an error or a warning, or calls another host.
    */
   open: async ({ browser }, provide) => {
     const faults = [];
@@ -27,6 +36,7 @@ export const test = base.extend({
     await provide(async (account, path = '/', options = {}) => {
       const context = await browser.newContext(options);
       closers.push(closerOf(context));
+      await context.addInitScript(doubleEverySubmit);
       context.on('weberror', (error) => faults.push(error.error().stack || error.error().message));
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !EXPECTED_NOISE.test(message.text()))
