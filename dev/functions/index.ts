@@ -5,6 +5,9 @@ import { subjects } from '../../functions/src/subjects';
 import { FUNCTIONS_REGION } from '../../types/endpoints';
 import { LOOPBACK, shiftedPorts } from '../addresses';
 import { devAdapters } from './adapters';
+import { meterInto } from './meter';
+
+if (process.env.CANASTO_METER) meterInto(process.env.CANASTO_METER);
 
 const adapters = devAdapters(
   process.env.CANASTO_HOST ?? LOOPBACK,

@@ -6,6 +6,7 @@ import { collectionPath, type CollectionName, type Records } from '../../types/r
 export const SIZES = {
   sample: { players: 36, classesAWeek: 14, historyWeeks: 10, evaluationsAPlayer: 4, exercises: 12, threadLength: 12 },
   small: { players: 30, classesAWeek: 10, historyWeeks: 13, evaluationsAPlayer: 3, exercises: 12, threadLength: 100 },
+  typical: { players: 90, classesAWeek: 20, historyWeeks: 13, evaluationsAPlayer: 3, exercises: 12, threadLength: 100 },
   large: {
     players: 300,
     classesAWeek: 40,
