@@ -1,4 +1,4 @@
-import type { BrowserContext, Request } from '@playwright/test';
+import type { BrowserContext, Frame, Request } from '@playwright/test';
 import { LOOPBACK } from '../addresses';
 
 interface ListenMessage {
@@ -23,10 +23,12 @@ async function unsubscribe(requests: Request[]): Promise<void> {
   const open = messages.filter(
     ({ addTarget }) => addTarget && !messages.some(({ removeTarget }) => removeTarget === addTarget.targetId),
   );
-  const last = requests.at(-1);
-  if (!last || !channelIdOf(last) || open.length === 0) return;
+  const last = requests.findLast((request) => messagesOf(request).length > 0);
+  const id = channelIdOf(requests.at(-1));
+  if (!last || !id || open.length === 0) return;
 
   const url = new URL(last.url());
+  url.searchParams.set('SID', id);
   url.searchParams.set('RID', String(Number(url.searchParams.get('RID')) + 1));
   const body = new URLSearchParams({
     count: String(open.length),
@@ -39,22 +41,25 @@ async function unsubscribe(requests: Request[]): Promise<void> {
 }
 
 /**
- * The Firestore emulator runs a closed page's queries again after every write, for good.
- * The returned function closes the browser and ends its pages' listeners.
+ * The Firestore emulator runs a reloaded or closed page's queries again after every write, for good.
+ * This ends a page's listeners when it opens a new channel. The returned function closes the browser and ends the rest.
  */
 export function closerOf(context: BrowserContext): () => Promise<void> {
-  const channels: Request[][] = [];
+  const channels = new Map<Frame, Request[]>();
+  const endings: Promise<unknown>[] = [];
+  const end = (sent: Request[] = []): number => endings.push(Promise.allSettled([unsubscribe(sent)]));
   context.on('request', (request) => {
     const { hostname, pathname } = new URL(request.url());
-    if (hostname !== LOOPBACK || !pathname.endsWith('/Listen/channel') || messagesOf(request).length === 0) return;
-    const id = channelIdOf(request);
+    if (hostname !== LOOPBACK || !pathname.endsWith('/Listen/channel')) return;
+    const sent = channels.get(request.frame());
     // A channel's first request has no id yet.
-    const lastWith = (wanted: string | null) => channels.findLast((sent) => channelIdOf(sent.at(-1)) === wanted);
-    if (id) (lastWith(id) ?? lastWith(null))?.push(request);
-    else channels.push([request]);
+    if (channelIdOf(request)) return sent?.push(request);
+    end(sent);
+    channels.set(request.frame(), [request]);
   });
   return async () => {
     await context.close();
-    await Promise.allSettled(channels.map(unsubscribe));
+    channels.forEach((sent) => end(sent));
+    await Promise.all(endings);
   };
 }
