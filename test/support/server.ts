@@ -36,6 +36,8 @@ export async function callAs(account, name, data = {}) {
       { code: error.status },
       error.details,
     );
+  // An instance that dies gives neither. A call that returns nothing gives null.
+  if (result === undefined) throw new Error(`${name} was not answered.`);
   return result;
 }
 
