@@ -49,6 +49,7 @@ test('what the server decides, and values of the wrong kind or size, are refused
     { status: 'suspended' },
     { username: 'other' },
     { email: 'x@example.com' },
+    { newEmail: 'x@example.com' },
     { birthDate: '1980-01-01' },
     { guardianEmail: 'x@example.com' },
     { consentAt: 1 },
