@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { bundleRules, EXPO_CLI, EXPO_ENV, inRoot, watchDevFunctions } from '../scripts/bundles';
 import { HOUR } from '../types/basics';
-import { LOOPBACK, shiftedPorts, type Ports } from './addresses';
+import { BASE_PORTS, LOOPBACK, shiftedPorts, type Ports } from './addresses';
 import { buildAcademy } from './sample';
 import { DEV_PASSWORD, LOGINS } from './sample/people';
 import { connectToEmulators, isStored, setClock, storeAcademy } from './stack/admin';
@@ -13,6 +13,7 @@ import { answers, runCommand, SetupProblem, startService } from './stack/process
 import { copyPageTemplate } from './stack/web';
 
 const TICK_MS = 15_000;
+const LARGEST_SHIFT = 65_535 - Math.max(...Object.values(BASE_PORTS));
 
 function lanAddress(): string {
   const found = Object.values(networkInterfaces())
@@ -61,7 +62,8 @@ runCommand(async () => {
   });
   const shift = Number(options.shift);
   const now = options.now === undefined ? undefined : Date.parse(options.now);
-  if (!Number.isInteger(shift) || shift < 0) throw new SetupProblem('--shift takes a whole number, such as 100.');
+  if (!Number.isInteger(shift) || shift < 0 || shift > LARGEST_SHIFT)
+    throw new SetupProblem(`--shift takes a whole number up to ${LARGEST_SHIFT}, such as 100.`);
   if (Number.isNaN(now)) throw new SetupProblem('--now takes a time, such as 2027-03-27T23:00+01:00.');
   const ports = shiftedPorts(shift);
   const lanHost = options.lan ? lanAddress() : undefined;

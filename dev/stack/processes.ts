@@ -8,6 +8,9 @@ import { inRoot } from '../../scripts/bundles';
 /** Something that the person at the keyboard can put right. It is shown as one sentence. */
 export class SetupProblem extends Error {}
 
+const isUsersToFix = (error: unknown): error is Error =>
+  error instanceof SetupProblem || /^ERR_PARSE_ARGS/.test(String((error as { code?: unknown }).code));
+
 export interface Service {
   pid?: number;
   /** Polls until `isUp` holds, and gives up if the process ends first. */
@@ -79,7 +82,7 @@ export function runCommand(main: () => Promise<number>): void {
   }
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void end(130));
   main().then(end, (error: unknown) => {
-    if (!ending) console.error(error instanceof SetupProblem ? error.message : error);
+    if (!ending) console.error(isUsersToFix(error) ? error.message : error);
     return end(1);
   });
 }
