@@ -31,3 +31,11 @@ test('availability: picking a free slot sends a request for it', async () => {
     expect(call).toHaveBeenCalledWith('requestClass', { playerId: 'player-1', note: '', start, durationMin: 60 }),
   );
 });
+
+test('availability: accepting a new class starts at the club of the coach’s next class', async () => {
+  await mountApp('carla', '/calendar');
+  await screen.findByText('Take attendance', {}, SLOW);
+  fireEvent.press(screen.getByLabelText(/^Requests/));
+  for (const card of await screen.findAllByText('Accept', {}, SLOW)) fireEvent.press(card);
+  expect(await screen.findByRole('radio', { name: 'Club Norte' }, SLOW)).toBeChecked();
+});

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_HEIGHT } from '../../components/calendar/gridModel';
 import { call } from '../../services/call';
 import { deviceConventions } from '../../services/conventions';
-import { dateOf } from '../../domain/time';
+import { dateOf, weekdayOf } from '../../domain/time';
 import { HOUR } from '../../types/basics';
 import { mountApp } from './mountApp';
 import { academy } from './sampleStore';
@@ -36,5 +36,16 @@ describe('calendar', () => {
     fireEvent.press(screen.getByText('Save'));
     const repeat = { weekdays: [3], endsBefore: null };
     await expectCall('createClass', { title: 'Lobs', start, playerIds: ['player-0'], repeat });
+  });
+
+  test('a single class is made to repeat on one more weekday', async () => {
+    const { id, start } = academy.get('sessions', 'class-next');
+    await mountApp('carla', `/classes/${id}`);
+    fireEvent.press(await screen.findByText('Once', {}, PATIENTLY));
+    fireEvent.press((await screen.findAllByRole('checkbox', { checked: false }, PATIENTLY))[0]);
+    await waitFor(() => expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2));
+    fireEvent.press(screen.getByText('Save'));
+    const weekdays = [weekdayOf(dateOf(start, academy.zone)), expect.any(Number)];
+    await expectCall('changeRepeat', { sessionId: id, repeat: { weekdays, endsBefore: null } });
   });
 });
