@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { ask } from '../../context/feedback';
 import { moved } from '../../domain/lists';
 import { hapticTick } from '../../hooks/device';
+import { useDragSurface } from '../../hooks/useDragSurface';
 import { themed } from '../../hooks/usePalette';
 import { useT } from '../../hooks/useT';
 import { common } from '../../i18n/common';
@@ -34,6 +36,8 @@ export function SortableList<T extends { id: string }>({
 }: SortableListProps<T>): ReactNode {
   const t = useT();
   const styles = useStyles();
+  const isLifted = useRef(false);
+  const surface = useDragSurface(() => isLifted.current);
 
   async function nudge(item: T): Promise<void> {
     const from = items.findIndex(({ id }) => id === item.id);
@@ -63,20 +67,26 @@ export function SortableList<T extends { id: string }>({
   );
 
   return (
-    <DraggableFlatList
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={renderRow}
-      onPlaceholderIndexChange={hapticTick}
-      onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
-      keyboardShouldPersistTaps="handled"
-      activationDistance={space.s}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListHeaderComponentStyle={styles.ends}
-      ListFooterComponentStyle={styles.ends}
-      containerStyle={styles.list}
-    />
+    <View ref={surface} style={styles.list}>
+      <DraggableFlatList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        onDragBegin={() => (isLifted.current = true)}
+        onPlaceholderIndexChange={hapticTick}
+        onDragEnd={({ data, from, to }) => {
+          isLifted.current = false;
+          if (from !== to) onReorder(data);
+        }}
+        keyboardShouldPersistTaps="handled"
+        activationDistance={space.s}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListHeaderComponentStyle={styles.ends}
+        ListFooterComponentStyle={styles.ends}
+        containerStyle={styles.list}
+      />
+    </View>
   );
 }
 
