@@ -24,7 +24,7 @@ function RepeatSheet({ session, series, onClose }: { session: Session; series: S
   return (
     <FormSheet title={t(words.repeat)} form={form} onClose={onClose}>
       <Txt tone="muted">
-        {t(session.seriesId ? words.repeatFrom : words.repeatSingle, { day: format.day(form.values.date) })}
+        {t(session.seriesId ? words.repeatFrom : words.repeatSingle, { day: format.date(form.values.date) })}
       </Txt>
       <SeriesFields form={form} zone={series.zone} start={session.start} />
     </FormSheet>

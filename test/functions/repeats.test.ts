@@ -66,8 +66,9 @@ test('a single class becomes a series, whose clashes are named and change nothin
   expect(await days()).toBe('02-01 canceled, 02-08 18:30, 02-15 canceled, 02-22 canceled');
 });
 
-test('another coach’s class and a canceled one are refused', async () => {
+test('another coach’s class, a canceled one, and an end before the class are refused', async () => {
   const [theirs, canceled] = [await addSession(await addCoach()), await addSession(coach, { status: 'canceled' })];
   await expect(repeat(theirs, [1], null)).rejects.toMatchObject({ code: 'notFound' });
   await expect(repeat(canceled, [1], null)).rejects.toMatchObject({ code: 'isCanceled' });
+  await expect(repeat((await fourMondays())[2], [1], '2027-02-08')).rejects.toMatchObject({ code: 'noDates' });
 });

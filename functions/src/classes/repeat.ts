@@ -1,5 +1,5 @@
 import { seriesSessionsFrom } from '../../../domain/queries/classes';
-import { isOutOfSeries, originalDateOf, seriesOfOne, withRepeat } from '../../../domain/repeats';
+import { isOutOfSeries, originalDateOf, repeatDraftOf, seriesOfOne, withRepeat } from '../../../domain/repeats';
 import { classRefusals } from '../../../i18n/classRefusals';
 import type { Zone } from '../../../types/basics';
 import type { classesCalls, Series, Session } from '../../../types/classes';
@@ -34,6 +34,9 @@ export const changeRepeat: Handler<typeof classesCalls.changeRepeat> = (input, {
     const session = await tx.needOwn('sessions', input.sessionId, me.id);
     if (session.status === 'canceled') throw refusal(classRefusals, 'isCanceled');
     const [stored, sessions] = await seriesFrom(tx, session, me.zone);
+    const { endsBefore } = input.repeat;
+    if (endsBefore && endsBefore <= repeatDraftOf(session, stored, tx.now).date)
+      throw refusal(classRefusals, 'noDates');
     await markDatesPastEnd(tx, stored);
 
     const { series, gained, lost } = withRepeat(stored, sessions, input.repeat, tx.now);
