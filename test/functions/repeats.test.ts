@@ -1,7 +1,7 @@
 import { addMondays, storedClasses, timetableOf } from '../support/calendar';
 import { noticeTo } from '../support/notices';
 import { callAs } from '../support/server';
-import { addCoach, addSession, addStudent, db, madrid, setClock } from '../support/world';
+import { addCoach, addPlayer, addSession, addStudent, db, madrid, setClock } from '../support/world';
 
 let coach;
 beforeEach(async () => {
@@ -64,6 +64,22 @@ test('a single class becomes a series, whose clashes are named and change nothin
   await repeat(session, [1], '2027-02-23', true);
   await callAs(coach, 'cancelClass', { sessionId: session.id, scope: 'future' });
   expect(await days()).toBe('02-01 canceled, 02-08 18:30, 02-15 canceled, 02-22 canceled');
+});
+
+test('a past class that is made to repeat leaves behind an archived player and a club that its coach has left', async () => {
+  const [stays, archived] = await Promise.all([addPlayer(coach), addPlayer(coach, { archived: true })]);
+  const clubOf = (owner) => callAs(owner, 'createClub', { name: 'Club Norte', courtCount: 0 });
+  const [own, former] = [await clubOf(coach), await clubOf(await addCoach())];
+  for (const [index, club] of [own, former].entries()) {
+    const given = { start: madrid(`2027-01-18 1${index + 6}:00`), place: { ...club, courtId: null } };
+    await repeat(await addSession(coach, { ...given, playerIds: [stays.id, archived.id] }), [1], '2027-01-26');
+  }
+  expect(await storedClasses(coach)).toMatchObject([
+    { place: own, playerIds: [stays.id, archived.id] },
+    { place: former, playerIds: [stays.id, archived.id] },
+    { place: own, playerIds: [stays.id] },
+    { place: null, playerIds: [stays.id] },
+  ]);
 });
 
 test('another coach’s class, a canceled one, and an end before the class are refused', async () => {

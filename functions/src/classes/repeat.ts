@@ -4,10 +4,12 @@ import { classRefusals } from '../../../i18n/classRefusals';
 import type { Zone } from '../../../types/basics';
 import type { classesCalls, Series, Session } from '../../../types/classes';
 import { refusal } from '../../../types/contract';
+import { resolvePlace, standingChoice } from '../clubs/places';
 import type { Handler } from '../core/callable';
 import type { Tx } from '../core/context';
 import { saveSessions, withoutClashes } from './booking';
 import { outsideClosures } from './closures';
+import { seatable } from './references';
 
 /** The class's series, and its sessions from that class on. A single class becomes the first of a series. */
 async function seriesFrom(tx: Tx, session: Session, zone: Zone): Promise<[Series, Session[]]> {
@@ -19,7 +21,11 @@ async function seriesFrom(tx: Tx, session: Session, zone: Zone): Promise<[Series
     ]);
   const joined = { seriesId: session.id, seriesDate, updatedAt: tx.now };
   tx.update('sessions', session.id, joined);
-  return [seriesOfOne(session, zone), [{ ...session, ...joined }]];
+  // A past class still names players, a court or a club that its coach no longer has.
+  const { coachId } = session;
+  const playerIds = await seatable(tx, coachId, session.playerIds);
+  const place = await resolvePlace(tx, coachId, await standingChoice(tx, coachId, session.place));
+  return [seriesOfOne({ ...session, playerIds, place }, zone), [{ ...session, ...joined }]];
 }
 
 /** The dates that ending the series canceled must not come to look called off, and earn credits, when its end moves. */
