@@ -60,6 +60,7 @@ test('a player changes their profile, photo, phone and settings, and is warned b
   await press(page, 'Save');
   await expect(text(page, 'Guardado')).toBeVisible();
   await expectStored(account, { language: 'es', zone: 'America/New_York', notifyEmail: false, photoUrl: null });
+  await expect(page).toHaveURL('/more');
   await page.goto('/settings');
   await expect(page.getByRole('radio', { name: 'Claro' })).toBeChecked();
 });

@@ -70,8 +70,8 @@ test('acceptance 01 a new coach signs up, enters the emailed code and is asked t
   await press(page, 'New class');
   await page.getByLabel('Title').fill('Net play');
   await press(page, 'Save');
-  await expect(text(page, 'Class created')).toBeVisible();
-  await page.goto('/more');
+  await expect(text(page, 'Take attendance')).toBeVisible();
+  await openTab(page, 'More');
   await expect(text(page, '2 of 4 done')).toBeVisible();
   await inspect(page, 'first-steps-in-more');
   await press(page, 'Hide first steps');
