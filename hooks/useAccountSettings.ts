@@ -71,6 +71,8 @@ export function useOwnSettingsForm(): Form<SettingsValues> {
       // The theme is the device's, so a coach can change it on a court with no signal.
       savePreferences({ appearance: chosen });
       if (!isEqual(settings, { language, zone, notifyEmail, notifyPush })) await changeAccount(settings);
+      // The device follows the account's language a moment later, which may be after "Saved" is worded.
+      savePreferences({ language: settings.language });
     },
     onSaved: useFinish(common.saved),
   });
